@@ -1,0 +1,13 @@
+/** Millimetres, with y pointing up. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A closed polygon. Its first point is not repeated at the end. */
+export type Ring = Point[];
+
+export interface Contours {
+  outline: Ring;
+  holes: Ring[];
+}

@@ -1,0 +1,35 @@
+/** Far above what binary arithmetic leaves behind, and far below anything a plant can measure. */
+function dustOf(value: number): number {
+  return Math.max(1e-9, Math.abs(value) * 1e-12);
+}
+
+export function roundTo(value: number, decimals: number): number {
+  const scaled = Math.abs(value) * 10 ** decimals;
+  // A half goes away from zero, as on paper, even where it is stored a hair short (1.005).
+  const rounded = Math.round(scaled * (1 + 4 * Number.EPSILON)) / 10 ** decimals;
+  return value < 0 && rounded !== 0 ? -rounded : rounded;
+}
+
+export function ceilCount(value: number): number {
+  return Math.ceil(value - dustOf(value)) + 0; // Adding 0 turns -0 into 0.
+}
+
+export function floorCount(value: number): number {
+  return Math.floor(value + dustOf(value));
+}
+
+export function isAbove(value: number, limit: number): boolean {
+  return value > limit + dustOf(limit);
+}
+
+export function isBelow(value: number, limit: number): boolean {
+  return value < limit - dustOf(limit);
+}
+
+export function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

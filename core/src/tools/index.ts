@@ -1,0 +1,3 @@
+export * from './material-choice';
+export * from './saved-form';
+export * from './tool-model';
