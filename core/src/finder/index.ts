@@ -1,1 +1,3 @@
-export {};
+export * from './check-grade';
+export { failureText, isBroken, type LimitCheck } from './check-limit';
+export * from './reading';

@@ -1,1 +1,4 @@
-export {};
+export * from './alloy';
+export * from './elements';
+export * from './grade-schema';
+export * from './limits';
