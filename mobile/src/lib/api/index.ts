@@ -1,0 +1,1 @@
+export { createApi, type Api, type ApiFailure, type ApiResult } from './client';
