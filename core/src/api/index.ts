@@ -3,6 +3,8 @@ export * from './analysis';
 export * from './analysis-result';
 export * from './calculations';
 export * from './errors';
+export * from './grade-table';
 export * from './limits';
+export * from './materials';
 export * from './phone';
 export * from './records';
