@@ -8,3 +8,4 @@ export * from './limits';
 export * from './materials';
 export * from './phone';
 export * from './records';
+export * from './storable';
