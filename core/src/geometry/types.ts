@@ -11,3 +11,17 @@ export interface Contours {
   outline: Ring;
   holes: Ring[];
 }
+
+export interface Bounds {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+  width: number;
+  height: number;
+}
+
+export interface Circle {
+  centre: Point;
+  radius: number;
+}

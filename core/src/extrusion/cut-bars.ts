@@ -1,0 +1,90 @@
+import { ceilCount, floorCount, formatAmount, formatCount, formatPlain, roundTo } from '../numbers';
+import type { Figure } from '../tools';
+import { term, worked } from './worked';
+
+interface Cut {
+  barLengthMm: number;
+  pieces?: number;
+}
+
+/** The weight of one bar and, given a count, of the lot. */
+export function barWeights(kgPerM: number, { barLengthMm, pieces }: Cut): Figure[] {
+  const piece = worked({
+    id: 'pieceKg',
+    label: 'Piece weight',
+    value: (kgPerM * barLengthMm) / 1000,
+    unit: 'kg',
+    words: 'weight per metre × bar length',
+    numbers: () => `${term(kgPerM)} kg/m × ${term(barLengthMm / 1000)} m`,
+  });
+  if (pieces === undefined) return [piece];
+  const lot = worked({
+    id: 'lotKg',
+    label: 'Lot weight',
+    value: piece.value * pieces,
+    unit: 'kg',
+    words: 'piece weight × pieces',
+    numbers: () => `${term(piece.value)} kg × ${pieces}`,
+  });
+  return [piece, lot];
+}
+
+/** Rounded up, because a billet sawn to a figure that was rounded down gives one bar fewer from each cavity. */
+function formatAtLeast(lengthMm: number): string {
+  const steps = 10 ** (formatAmount(lengthMm).split('.')[1]?.length ?? 0);
+  return formatAmount(ceilCount(lengthMm * steps) / steps);
+}
+
+/** What the saw makes of one billet. Where not one bar comes out, there is only that count. */
+export function barsFromBillet(
+  billetLengthMm: number,
+  cavities: number,
+  perCavityM: number,
+  { barLengthMm, pieces }: Cut,
+): Figure[] {
+  const perCavityMm = perCavityM * 1000;
+  const perCavity = floorCount(perCavityMm / barLengthMm);
+  const usedMm = perCavity * barLengthMm;
+  const bars = worked({
+    id: 'barsPerBillet',
+    label: 'Bars per billet',
+    value: cavities * perCavity,
+    format: formatCount,
+    unit: '',
+    hint: cavities > 1 ? `${formatCount(perCavity)} from each cavity` : undefined,
+    words: 'cavities × (length per cavity ÷ bar length, rounded down)',
+    numbers: () => `${cavities} × (${term(perCavityMm)} mm ÷ ${term(barLengthMm)} mm, rounded down)`,
+  });
+  if (perCavity === 0) return [bars];
+
+  const offcut = worked({
+    id: 'offcutMm',
+    label: 'Offcut per cavity',
+    value: Math.max(0, roundTo(perCavityMm - usedMm, 6)),
+    unit: 'mm',
+    words: 'length per cavity − whole bars × bar length',
+    numbers: () => `${formatPlain(perCavityMm)} mm − ${perCavity} × ${term(barLengthMm)} mm`,
+  });
+  const shortest = worked({
+    id: 'shortestBilletMm',
+    label: 'Shortest billet',
+    value: (billetLengthMm * usedMm) / perCavityMm,
+    format: formatAtLeast,
+    unit: 'mm',
+    hint: 'For as many bars',
+    words: 'billet length × whole bars × bar length ÷ length per cavity, rounded up',
+    numbers: () => `${term(billetLengthMm)} × ${perCavity} × ${term(barLengthMm)} ÷ ${term(perCavityMm)}`,
+  });
+  if (pieces === undefined) return [bars, offcut, shortest];
+
+  const billets = worked({
+    id: 'billetsForLot',
+    label: 'Billets for the lot',
+    value: Math.ceil(pieces / bars.value),
+    format: formatCount,
+    unit: '',
+    words: 'pieces ÷ bars per billet, rounded up',
+    numbers: () => `${pieces} ÷ ${bars.value}, rounded up`,
+  });
+  return [bars, offcut, shortest, billets];
+}
