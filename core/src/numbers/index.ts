@@ -5,3 +5,4 @@ export * from './parse';
 export * from './rounding';
 export * from './spelling';
 export * from './units';
+export * from './fraction-keys';

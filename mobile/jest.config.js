@@ -1,0 +1,18 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const SHIPPED_AS_ESM = 'sonner-native|lucide-react-native|three|@react-three';
+
+module.exports = {
+  testTimeout: 240_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${SHIPPED_AS_ESM}|`),
+    ),
+    setupFilesAfterEnv: ['./test/support/setup.js'],
+  })),
+};
