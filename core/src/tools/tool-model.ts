@@ -59,8 +59,12 @@ export interface ToolModel<I extends Entries = Entries, O extends Outcome = Outc
   /** The fields that are typed in mm or inch. */
   sizeFields: readonly string[];
   blank(unit: Unit): I;
-  /** Runs on every keystroke. */
+  /** What "New" keeps of the work before it. */
+  carryOver?(fresh: I, previous: I): I;
+  /** Runs on every keystroke, unless there is `evaluateInSteps`. */
   evaluate(inputs: I): O;
+  /** The same work in short steps, where it could hold up typing. The first is quick and yields no figures. */
+  evaluateInSteps?(inputs: I): Generator<O, O>;
   /** Nothing while there is no result worth saving. */
   summarise(inputs: I, outcome: O): Summary | undefined;
   /** Numbers derived from the typed text, saved beside it for other clients of the API. */
@@ -70,4 +74,10 @@ export interface ToolModel<I extends Entries = Entries, O extends Outcome = Outc
 
 export function figureText({ text, unit }: Figure): string {
   return unit ? `${text} ${unit}` : text;
+}
+
+/** The next thing for the user to do, while a result is missing. */
+export function whatIsMissing({ problems, needed }: Outcome): string {
+  if (Object.keys(problems).length > 0) return 'Correct the marked field.';
+  return needed.length > 0 ? `Still needed: ${needed[0]}` : 'Fill in the fields below.';
 }

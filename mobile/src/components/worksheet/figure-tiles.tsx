@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactNode } from 'react';
+import { Columns } from '@/components/patterns/columns';
+import { Tile } from '@/components/patterns/tile';
+import type { Tone } from '@/lib/theme';
+import { FigureHint, FigureValue, useFigurePart, useShownIds } from './figure-value';
+import { useShowWorking } from './working-sheet';
+
+export interface TileLook {
+  icon: LucideIcon;
+  tone?: Tone;
+}
+
+const FigureTile = memo(function FigureTile({ id, icon, tone = 'action' }: TileLook & { id: string }): ReactNode {
+  const showWorking = useShowWorking();
+  return (
+    <Tile label={useFigurePart(id, 'label') ?? ''} icon={icon} tone={tone} onPress={() => showWorking(id)}>
+      <FigureValue id={id} variant="figure" />
+      <FigureHint id={id} />
+    </Tile>
+  );
+});
+
+/** A tile for each of these figures that has a result, by figure id. */
+export function FigureTiles({ tiles }: { tiles: Record<string, TileLook> }): ReactNode {
+  const ids = useShownIds(Object.keys(tiles));
+  if (ids.length === 0) return null;
+  return (
+    <Columns least={150}>
+      {ids.map((id) => (
+        <FigureTile key={id} id={id} {...tiles[id]} />
+      ))}
+    </Columns>
+  );
+}
