@@ -1,0 +1,29 @@
+/** Union-find over the numbers from 0. A group's root is its lowest member. */
+export class Groups {
+  private readonly parents: Int32Array;
+
+  constructor(count: number) {
+    this.parents = new Int32Array(count).map((_, member) => member);
+  }
+
+  rootOf(member: number): number {
+    const { parents } = this;
+    while (parents[member] !== member) member = parents[member] = parents[parents[member]];
+    return member;
+  }
+
+  join(a: number, b: number): void {
+    const first = this.rootOf(a);
+    const second = this.rootOf(b);
+    this.parents[Math.max(first, second)] = Math.min(first, second);
+  }
+}
+
+/** Splits items into the sets that chains of linked pairs hold together. Every pair is tried. */
+export function cluster<T>(items: readonly T[], linked: (a: T, b: T) => boolean): T[][] {
+  const groups = new Groups(items.length);
+  for (let i = 0; i < items.length; i++) for (let j = 0; j < i; j++) if (linked(items[j], items[i])) groups.join(i, j);
+  const sets: T[][] = items.map(() => []);
+  items.forEach((item, i) => sets[groups.rootOf(i)].push(item));
+  return sets.filter((set) => set.length > 0);
+}

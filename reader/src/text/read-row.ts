@@ -1,0 +1,104 @@
+import type { Point } from '@billetwise/core';
+import { type Box, boxAround, boxCentre, boxHeight, boxWidth, growBox, joinBoxes, touchesEdge } from '../raster/box';
+import { type Component, labelComponents, type Labelled, maskOf, pixelsOf } from '../raster/components';
+import { dilate } from '../raster/morphology';
+import { crop, darkerThan, type Grey, invert, levelAtShare, mapValues, WHITE } from '../raster/raster';
+import { median, ratio } from '../raster/statistics';
+import type { GlyphRow } from './glyph-rows';
+import { recognise } from './recognise';
+import type { Word } from './word';
+
+/** Paper left around the glyphs, in their height, as in the lines that the recogniser was trained on. */
+const MARGIN = 0.22;
+/** Keeps a glyph's soft edge. */
+const FRINGE_PX = 2;
+/** The two openings of an 8 are one above the other, within the lean of italics. Those of a Ø lean further. */
+const DIAMETER_LEAN = 0.55;
+
+function turn({ x, y }: Point, angleDeg: number): Point {
+  const angle = (angleDeg * Math.PI) / 180;
+  return { x: x * Math.cos(angle) - y * Math.sin(angle), y: x * Math.sin(angle) + y * Math.cos(angle) };
+}
+
+/** A piece's bounds once the page is turned so that its row is level. */
+function levelBox(ink: Labelled, piece: Component, angleDeg: number): Box {
+  const centres = pixelsOf(ink, piece).map((i) => ({ x: (i % ink.width) + 0.5, y: Math.floor(i / ink.width) + 0.5 }));
+  return growBox(boxAround(centres.map((centre) => turn(centre, -angleDeg))), 0.5);
+}
+
+/** The pieces alone, black on white, without the lines that pass by them. */
+function isolate(grey: Grey, ink: Labelled, pieces: Component[]): { alone: Grey; box: Box } {
+  const box = growBox(joinBoxes(pieces.map((piece) => piece.box)), FRINGE_PX);
+  const alone = crop(grey, box, WHITE);
+  const paper = levelAtShare(alone, 0.9);
+  dilate(maskOf(ink, pieces, box), FRINGE_PX).data.forEach((kept, i) => {
+    if (!kept) alone.data[i] = paper;
+  });
+  const black = levelAtShare(alone, 0.02);
+  return { alone: mapValues(alone, (value) => (WHITE * (value - black)) / Math.max(1, paper - black)), box };
+}
+
+/** The recogniser drops a Ø or takes it for a digit, so it is told by its two openings. */
+function isDiameterSign(grey: Grey, ink: Labelled, glyph: Component, angleDeg: number): boolean {
+  const { alone } = isolate(grey, ink, [glyph]);
+  return [0.75, 0.5, 0.3].some((level) => {
+    const spaces = labelComponents(invert(darkerThan(alone, level * WHITE)), 4);
+    const openings = spaces.components.filter(({ box, area }) => area > 2 && !touchesEdge(box, alone));
+    if (openings.length !== 2 || ratio(openings[0].area, openings[1].area) > 2) return false;
+    const [a, b] = openings.map((opening) => levelBox(spaces, opening, angleDeg)).sort((p, q) => p.left - q.left);
+    const [across, down] = [boxCentre(b).x - boxCentre(a).x, boxCentre(b).y - boxCentre(a).y];
+    const both = joinBoxes([a, b]);
+    return down > -1 && across > DIAMETER_LEAN * down && boxWidth(both) < 1.4 * boxHeight(both);
+  });
+}
+
+/** Puts back a decimal point that is on the paper and not in the reading. */
+function withPoint(text: string, glyphs: Box[], marks: Box[]): string {
+  const digits = /^\d+/.exec(text)?.[0].length ?? 0;
+  if (/\d[.,]\d|^[.,]/.test(text) || digits === 0 || digits > glyphs.length) return text;
+  const height = boxHeight(glyphs[0]);
+  const places = marks
+    .filter(
+      (mark) =>
+        Math.abs(boxCentre(mark).y - glyphs[0].bottom) < 0.2 * height &&
+        boxWidth(mark) < 0.35 * height &&
+        boxHeight(mark) > 0.07 * height,
+    )
+    .map((mark) => glyphs.filter((glyph) => boxCentre(glyph).x < boxCentre(mark).x).length)
+    .filter((place) => place < digits);
+  return places.length === 1 ? `${text.slice(0, places[0])}.${text.slice(places[0])}` : text;
+}
+
+export async function readRow(grey: Grey, ink: Labelled, row: GlyphRow): Promise<Word> {
+  const { angleDeg } = row;
+  const glyphs = row.glyphs
+    .map((piece) => ({ piece, box: levelBox(ink, piece, angleDeg) }))
+    .sort((a, b) => a.box.left - b.box.left);
+  const marks = row.marks.map((piece) => levelBox(ink, piece, angleDeg));
+  // A slashed zero looks the same, but can only lead a number when a point follows it.
+  const isDiameter =
+    glyphs.length > 1 &&
+    !marks.some((mark) => mark.left > boxCentre(glyphs[0].box).x && mark.right < boxCentre(glyphs[1].box).x) &&
+    isDiameterSign(grey, ink, glyphs[0].piece, angleDeg);
+  if (isDiameter) glyphs.shift();
+
+  const boxes = glyphs.map((glyph) => glyph.box);
+  const level = joinBoxes([...boxes, ...marks]);
+  const { alone, box } = isolate(grey, ink, [...glyphs.map(({ piece }) => piece), ...row.marks]);
+  const centre = turn(boxCentre(level), angleDeg);
+  const margin = 2 * MARGIN * boxHeight(level);
+  const { text, confidence } = await recognise(alone, {
+    centre: { x: centre.x - box.left, y: centre.y - box.top },
+    lengthPx: boxWidth(level) + 2 * margin,
+    heightPx: boxHeight(level) + margin,
+    angleDeg,
+  });
+  return {
+    text: (isDiameter ? 'Ø' : '') + withPoint(text, boxes, marks),
+    confidence,
+    box: joinBoxes([...row.glyphs, ...row.marks].map((piece) => piece.box)),
+    angleDeg,
+    heightPx: Math.max(boxHeight(boxes[0]), median(boxes.map(boxHeight))),
+    isWhole: text.replace(/[\s.,"'″”°-]/g, '').length >= glyphs.length,
+  };
+}
