@@ -1,4 +1,7 @@
 export * from './alloy';
+export * from './compare';
 export * from './elements';
 export * from './grade-schema';
 export * from './limits';
+export * from './properties';
+export * from './search';

@@ -101,6 +101,12 @@ export function gradeLimits(alloy: Chemistry, present: readonly string[] = []): 
   return [...listed, { ...others, elements }];
 }
 
+/** The limits as the grade states them, for its composition table. */
+export function statedLimits(alloy: Chemistry): GradeLimit[] {
+  const { listed, others } = limitTable(alloy);
+  return others.implied ? listed : [...listed, others];
+}
+
 /** A content in percent, with at least one decimal: "3.0", "0.005". */
 export function formatContent(percent: number): string {
   const text = formatPlain(roundTo(percent, 9), 6);
