@@ -1,0 +1,91 @@
+import { EntryReader, formatAmount, formatCount, formatPlain, formatSize, isBelow } from '../numbers';
+import { SHAPES, type SectionPicture } from '../sections';
+import type { Fact, Outcome, Summary, ToolModel } from '../tools';
+import { partEnvelopeMm } from './estimate';
+import { batchFigures } from './figures';
+import {
+  blankComponentInputs,
+  COMPONENT_LABELS as LABELS,
+  COMPONENT_SIZE_FIELDS,
+  componentInputsSchema,
+  type ComponentInputs,
+  type Envelope,
+} from './inputs';
+import { readBatch, type Batch } from './read-batch';
+import { CONVERSION_SLACK_MM } from './stock-sizes';
+
+export interface ComponentOutcome extends Outcome, Batch {
+  /** The part's own sizes in millimetres, where they came from an image. */
+  part?: Envelope;
+  picture?: SectionPicture;
+}
+
+function stockWarnings({ shape, unit }: ComponentInputs, { section }: Batch, part?: Envelope): string[] {
+  if (!section || !part) return [];
+  const warnings = SHAPES[shape].fields.flatMap(({ name }, i) => {
+    const partMm = [part.size, part.thickness][i];
+    const tooSmall = partMm && isBelow(section.dims[name] + CONVERSION_SLACK_MM, partMm);
+    return tooSmall ? [`The stock is smaller than the part, which measures ${formatSize(partMm, unit)}.`] : [];
+  });
+  if (part.bore && section.bore && isBelow(part.bore + CONVERSION_SLACK_MM, section.bore.innerMm)) {
+    warnings.push(`The stock's bore is larger than the part's, which measures ${formatSize(part.bore, unit)}.`);
+  }
+  return warnings;
+}
+
+function evaluate(inputs: ComponentInputs): ComponentOutcome {
+  const reader = new EntryReader(inputs);
+  if (inputs.measured?.known) reader.size('knownSize');
+  const batch = readBatch(inputs, reader);
+  const part = partEnvelopeMm(inputs);
+  return {
+    ...batch,
+    part,
+    picture: batch.section && { ...batch.section.picture, metal: inputs.material.family },
+    problems: reader.problems,
+    needed: reader.needed,
+    warnings: stockWarnings(inputs, batch, part),
+    figures: batchFigures(batch, inputs.unit),
+  };
+}
+
+function batchFacts({ material, unit }: ComponentInputs, batch: Batch): Fact[] {
+  const { partLengthMm = 0, allowanceMm = 0, quantity = 0, density = 0, rejectPct, finishedKg, cut } = batch;
+  const texts = {
+    [LABELS.partLength]: formatSize(partLengthMm, unit),
+    [LABELS.allowance]: formatSize(allowanceMm, unit),
+    [LABELS.quantity]: formatCount(quantity),
+    Rejects: rejectPct && `${formatPlain(rejectPct)} %`,
+    Material: material.name,
+    [LABELS.density]: `${formatPlain(density)} g/cm³`,
+    [LABELS.barLength]: cut && formatSize(cut.barLengthMm, unit),
+    [LABELS.remnant]: cut && formatSize(cut.remnantMm, unit),
+    [LABELS.finishedWeight]: finishedKg && `${formatPlain(finishedKg * 1000)} g`,
+  };
+  return Object.entries(texts).flatMap(([label, text]) => (text ? [{ label, text }] : []));
+}
+
+function summarise(inputs: ComponentInputs, outcome: ComponentOutcome): Summary | undefined {
+  const { section, quantity, totalKg, bars, barsKg = totalKg, figures, warnings, picture } = outcome;
+  if (!section || !quantity || !barsKg) return undefined;
+  const counted = (count: number, noun: string): string => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+  return {
+    subject: `${counted(quantity, 'part')} from ${section.name}, ${inputs.material.name}`,
+    headline: `${bars ? `${counted(bars, 'bar')}, ` : ''}${formatAmount(barsKg)} kg`,
+    inputs: [...section.facts(), ...batchFacts(inputs, outcome)],
+    results: figures,
+    warnings,
+    picture,
+  };
+}
+
+export const componentModel: ToolModel<ComponentInputs, ComponentOutcome> = {
+  type: 'component',
+  formatVersion: 1,
+  schema: componentInputsSchema,
+  sizeFields: COMPONENT_SIZE_FIELDS,
+  blank: blankComponentInputs,
+  evaluate,
+  summarise,
+  material: ({ material }) => material,
+};
