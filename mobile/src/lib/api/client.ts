@@ -1,18 +1,11 @@
+import { errorBodySchema, type ErrorBody } from '@billetwise/core';
 import axios, { type AxiosResponse } from 'axios';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 const TIMEOUT_MS = 20_000;
 
-const refusalSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  attemptsLeft: z.number().optional(),
-  retryAfterSec: z.number().optional(),
-  current: z.unknown().optional(),
-});
-
 export type ApiFailure =
-  | ({ ok: false; kind: 'refused'; status: number } & z.infer<typeof refusalSchema>)
+  | ({ ok: false; kind: 'refused'; status: number } & ErrorBody)
   | { ok: false; kind: 'unreachable' | 'cancelled'; message: string };
 
 export type ApiResult<T> = { ok: true; data: T } | ApiFailure;
@@ -34,7 +27,7 @@ export interface Api {
   request<T>(request: ApiRequest<T>): Promise<ApiResult<T>>;
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   baseUrl: string;
   token?: string;
   onUnauthorised?: () => void;
@@ -59,7 +52,7 @@ function readAnswer<T>({ status, data }: AxiosResponse<unknown>, schema: z.ZodTy
     const answer = schema.safeParse(status === 204 ? undefined : data);
     return answer.success ? { ok: true, data: answer.data } : NOT_THE_API;
   }
-  const refusal = refusalSchema.safeParse(data);
+  const refusal = errorBodySchema.safeParse(data);
   return refusal.success ? { ok: false, kind: 'refused', status, ...refusal.data } : UNREACHABLE;
 }
 

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage } from './storage';
+
+/** A page of records in another tab is one event a key. They are reported together. */
+const GATHER_MS = 50;
+
+function watch(listener: (keys: string[]) => void): () => void {
+  const keys: string[] = [];
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const gather = ({ key }: StorageEvent): void => {
+    if (key === null) return;
+    if (keys.length === 0) timer = setTimeout(() => listener(keys.splice(0)), GATHER_MS);
+    keys.push(key);
+  };
+  window.addEventListener('storage', gather);
+  return () => {
+    clearTimeout(timer);
+    window.removeEventListener('storage', gather);
+  };
+}
+
+/** A page served over plain HTTP has no locks. */
+async function inTurn<T>(lock: string, work: () => Promise<T>): Promise<T> {
+  return navigator.locks ? await navigator.locks.request(lock, work) : work();
+}
+
+export const deviceStorage: KeyValueStorage = { ...AsyncStorage, tabs: { watch, inTurn } };

@@ -1,0 +1,47 @@
+import { changePageSchema, deletedRecordSchema, IDEMPOTENCY_HEADER } from '@billetwise/core';
+import * as z from 'zod';
+import type { Api } from '../api/client';
+import { serverRecordSchema, type RemoteStore } from './remote';
+
+/** A full page takes a while on a weak signal. */
+const PAGE_TIMEOUT_MS = 90_000;
+
+const pageSchema = changePageSchema(serverRecordSchema);
+const writtenSchema = z.union([deletedRecordSchema, serverRecordSchema]);
+
+export function httpRemote(api: Api): RemoteStore {
+  return {
+    changesSince: (list, since) =>
+      api.request({
+        method: 'GET',
+        path: `/${list}`,
+        query: { since },
+        schema: pageSchema,
+        timeoutMs: PAGE_TIMEOUT_MS,
+      }),
+    create: ({ list, id, key }, fields) =>
+      api.request({
+        method: 'POST',
+        path: `/${list}`,
+        headers: { [IDEMPOTENCY_HEADER]: key },
+        body: { ...fields, id },
+        schema: writtenSchema,
+      }),
+    update: ({ list, id, key, baseRevision }, fields) =>
+      api.request({
+        method: 'PUT',
+        path: `/${list}/${id}`,
+        headers: { [IDEMPOTENCY_HEADER]: key },
+        body: { ...fields, baseRevision },
+        schema: writtenSchema,
+      }),
+    remove: ({ list, id, key, baseRevision }) =>
+      api.request({
+        method: 'DELETE',
+        path: `/${list}/${id}`,
+        headers: { [IDEMPOTENCY_HEADER]: key },
+        query: { baseRevision },
+        schema: z.undefined(),
+      }),
+  };
+}

@@ -1,0 +1,62 @@
+import { refusedWith, type ApiFailure } from '../api/client';
+import type { Change } from './change';
+import { deliver, type Delivered } from './deliver';
+import { nameOf } from './lists';
+import type { LocalCopy } from './local-copy';
+import type { RemoteStore } from './remote';
+import { NAMES } from './stored-format';
+
+/** A result of syncing that the user should hear of. */
+export interface SyncNews {
+  tone: 'success' | 'warning' | 'error';
+  text: string;
+}
+
+export interface SyncParts {
+  local: LocalCopy;
+  remote: RemoteStore;
+  newId: () => string;
+  tell: (news: SyncNews) => void;
+}
+
+/** The change leaves the queue last, so a restart at any point sends it again and repeats these steps. */
+async function settle({ local, tell }: SyncParts, change: Change, { written, theirs }: Delivered): Promise<void> {
+  const { list, action, name } = change;
+  const record = written && 'updatedAt' in written ? written : undefined;
+  const id = written?.id ?? change.id;
+  await local.keepRecords(list, [record ?? [], theirs ?? []].flat());
+  if (written ? !record : action === 'delete' && !theirs) await local.erase([NAMES.record(list, id)]);
+  if (id !== change.id) {
+    const later = local.held.queue.of(change).filter(({ key }) => key !== change.key);
+    await local.writeChanges(later.map((other) => ({ ...other, id })));
+  }
+  await local.erase([NAMES.change(change.key)]);
+
+  if (record && id !== change.id) {
+    tell({ tone: 'warning', text: `“${name}” was changed elsewhere. Yours is saved as “${nameOf(list, record)}”.` });
+  } else if (action === 'delete' && theirs) {
+    tell({ tone: 'warning', text: `“${name}” was not deleted, because it has been edited elsewhere.` });
+  }
+}
+
+/** Sends the queue in order, and stops at the first failure that may pass. */
+export async function sendQueue(parts: SyncParts): Promise<ApiFailure | undefined> {
+  const { local, remote, newId, tell } = parts;
+  const { queue, records } = local.held;
+  for (const { key } of queue.inOrder()) {
+    if (local.closed) break;
+    const change = queue.get(key);
+    const waits = !change || change.refusal !== undefined || queue.of(change)[0] !== change;
+    if (waits) continue;
+    const result = await deliver(remote, change, records[change.list].get(change.id), newId);
+    if (result.ok) {
+      await local.alone(() => settle(parts, change, result));
+    } else if (refusedWith(result, 400, 413, 422)) {
+      await local.writeChanges([{ ...change, refusal: result.message }]);
+      tell({ tone: 'error', text: `“${change.name}” could not be synced. ${result.message}` });
+    } else {
+      return result;
+    }
+  }
+  return undefined;
+}
