@@ -1,0 +1,65 @@
+import dayjs from 'dayjs';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { toast } from 'sonner-native';
+import { Row } from '@/components/patterns/row';
+import { Icon } from '@/components/ui/icon';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { readSaved } from '@/lib/saved/read-saved';
+import type { SavedCalculation } from '@/lib/store';
+import { toolOfType } from '@/lib/tools';
+import { useTools } from '@/hooks/use-tools';
+import { useDrafts } from '@/providers/drafts';
+import { useCalculationStore } from '@/providers/records';
+
+interface Props {
+  calculation: SavedCalculation;
+  actions?: ReactNode;
+}
+
+/** A saved calculation, which opens in its tool. */
+export function SavedRow({ calculation, actions }: Props): ReactNode {
+  const { id, name, type, updatedAt, sync } = calculation;
+  const calculations = useCalculationStore();
+  const drafts = useDrafts();
+  const tools = useTools();
+  const tool = toolOfType(type);
+  const reading = readSaved(calculation);
+  const summary = reading.ok ? reading.summary : undefined;
+
+  function open(): void {
+    const refuse = (reason: string): void => void toast.error(`“${name}” cannot be opened. ${reason}`, { id: 'open' });
+    if (!reading.ok) refuse(reading.reason);
+    else if (tool && !tools.includes(tool)) refuse(`${tool.title} is switched off for your account.`);
+    else drafts.open(reading.model, reading.inputs, calculations.open(id));
+  }
+
+  const thumbnail = (
+    <View className="h-12 w-12 items-center justify-center rounded-control border border-hairline bg-panel">
+      <Icon icon={tool?.icon ?? FileQuestionMark} tone={tool?.group?.tone ?? 'quiet'} size={24} />
+    </View>
+  );
+
+  return (
+    <Row title={name} onPress={open} leading={thumbnail} actions={actions}>
+      {summary && (
+        <Text variant="mono" tone="brass" numberOfLines={2}>
+          {summary.headline}
+        </Text>
+      )}
+      {!reading.ok && (
+        <Text variant="small" tone="warning">
+          {reading.reason}
+        </Text>
+      )}
+      {/* The whole date, as "today" would depend on the phone's clock being right. */}
+      <Text variant="small">{`${tool?.title ?? type} · ${dayjs(updatedAt).format('D\u00a0MMM\u00a0YYYY')}`}</Text>
+      {sync === 'pending' && <Tag label="Pending" tone="warning" icon={Clock} />}
+      {sync === 'refused' && <Tag label="Not synced" tone="error" icon={CircleAlert} />}
+    </Row>
+  );
+}
