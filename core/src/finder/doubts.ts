@@ -58,6 +58,6 @@ export function findDoubts(reading: AlloyReading, alloy: Chemistry): string[] {
     doubts.push(`${element} ${formatContent(max)} ${cause} in this grade`);
   }
 
-  if (isUnconfirmed(alloy, 'composition')) doubts.push('This grade’s composition is not confirmed');
+  if (isUnconfirmed(alloy, 'composition')) doubts.push('Composition not confirmed');
   return doubts;
 }

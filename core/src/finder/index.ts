@@ -1,7 +1,12 @@
-export * from './check-grade';
+export { checkGrade, isMet, VERDICT_WORDS, type GradeCheck, type GradeVerdict } from './check-grade';
 export { failureText, isBroken, type LimitCheck } from './check-limit';
-export * from './reading';
-export { LONGEST_MEASUREMENT, measurementText, parseMeasurement } from './parse-measurement';
+export * from './check-notes';
+export * from './find-grades';
+export * from './finder-inputs';
+export * from './finder-model';
+export * from './findings';
+export { parseMeasurement } from './parse-measurement';
 export * from './parse-reading';
 export type { PastedReading } from './paste/pasted';
 export * from './paste/read-paste';
+export * from './reading';

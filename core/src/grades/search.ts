@@ -1,5 +1,6 @@
 import { toAscii } from '../numbers';
 import type { Alloy } from './alloy';
+import { STANDARDS, type Grade } from './grade-schema';
 
 export interface AlloyFilter {
   standard?: Alloy['standard'];
@@ -89,4 +90,13 @@ export function findEquivalent(
   wanted: Pick<Alloy, 'standard' | 'designation'>,
 ): Alloy | undefined {
   return grades.find(({ standard, designation }) => standard === wanted.standard && designation === wanted.designation);
+}
+
+/** By standard, then by designation. */
+export function inLibraryOrder(grades: readonly Grade[]): Grade[] {
+  return [...grades].sort(
+    (a, b) =>
+      STANDARDS.indexOf(a.standard) - STANDARDS.indexOf(b.standard) ||
+      Number(a.designation > b.designation) - Number(a.designation < b.designation),
+  );
 }

@@ -1,0 +1,32 @@
+import { isUnconfirmed } from '../grades';
+import { coverageText, isMet, remainderText, unmeasuredElements, type GradeCheck } from './check-grade';
+import { failureText } from './check-limit';
+
+/** A check in words. A part with nothing to say is empty. */
+export interface CheckNotes {
+  failures: string[];
+  /** Its doubts, and what is uncertain about the grade itself. */
+  warnings: string[];
+  /** What was and was not measured. */
+  extent: string[];
+}
+
+export function checkNotes(check: GradeCheck): CheckNotes {
+  const { alloy, failures, doubts } = check;
+  const met = isMet(check);
+  const unmeasured = unmeasuredElements(check);
+  const said = (parts: (string | false | undefined)[]): string[] => parts.filter((part) => typeof part === 'string');
+  return {
+    failures: failures.map(failureText),
+    warnings: said([
+      ...doubts,
+      !met && isUnconfirmed(alloy, 'composition') && 'Composition not confirmed',
+      alloy.caution && `Caution: ${alloy.caution}`,
+    ]),
+    extent: said([
+      met && coverageText(check),
+      unmeasured.length > 0 && `${unmeasured.join(', ')} not measured`,
+      met && remainderText(check),
+    ]),
+  };
+}
