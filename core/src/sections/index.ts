@@ -1,6 +1,7 @@
 export { BORE_KIND_LABELS, BORE_LABELS, setBoreEntry, type BoreField } from './bore';
 export * from './custom-entries';
 export * from './die-face';
+export * from './drawing/bar-pose';
 export * from './drawing/draw';
 export * from './drawing/drawing';
 export type { DieFace, DimensionMark, SectionPicture } from './picture';

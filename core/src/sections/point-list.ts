@@ -8,6 +8,11 @@ const LONGEST_LIST = 70 * MOST_OUTLINE_POINTS;
 
 type ListedPoint = Omit<PointRow, 'x' | 'y'> & { point: Point };
 
+/** A spreadsheet writes the cosine of 90° as 6.12E-17. */
+function withoutExponent(cell: string): string {
+  return /^-?\d([.,]\d+)?e[-+]\d+$/i.test(cell) ? Number(cell.replace(',', '.')).toFixed(9) : cell;
+}
+
 function isClosed(ring: Ring): boolean {
   const [first, last] = [ring[0], ring[ring.length - 1]];
   return ring.length > 3 && first.x === last.x && first.y === last.y;
@@ -50,7 +55,7 @@ export function parsePointList(text: string, unit: Unit): Contours | string {
   for (const row of rows) {
     const point = { x: 0, y: 0 };
     for (const axis of ['x', 'y'] as const) {
-      const parsed = parseSize(row[axis], unit, { signed: true });
+      const parsed = parseSize(withoutExponent(row[axis]), unit, { signed: true });
       if (parsed.status === 'invalid') return `${parsed.message} (“${row[axis]}” on line ${row.line})`;
       if (parsed.status === 'ok') point[axis] = parsed.value;
     }

@@ -27,6 +27,9 @@ interface Columns {
 const HOLE = /^\W*(hole|bore|void)s?\W*\d*\W*$/i;
 const OUTLINE = /^\W*(outline|outer)\W*$/i;
 const WORD = /[a-z\u00c0-\uffff]{3}/i;
+/** Starts with a number or with what a spreadsheet leaves in place of one, or ends in a listed number. */
+const HALF_A_POINT = /^([-+.\d]|#[a-z/0]+[!?]|(nan|inf|infinity|null)\b)|[,;] ?-?[\d.]+$/i;
+const RULE = /^[-=_`|: ]{3,}$/;
 const TWO_NUMBERS = /\d[\s,;|]+[-+.]*\d/;
 /** "X10 Y20" from a CNC program, or "at point X=10.0 Y=20.0 Z=0.0" from a CAD listing. */
 const NAMED_AXES = /^(?:at point |G0?[01] ?)?x ?[=:]? ?(\S+?)[,;]? ?y ?[=:]? ?(\S+?)(?:[,;]? ?z ?[=:]? ?\S+)?$/i;
@@ -51,7 +54,7 @@ function cellsOf(line: string): string[] {
 }
 
 function lineOf(text: string, index: number): Line {
-  const cells = cellsOf(text);
+  const cells = RULE.test(text) ? [] : cellsOf(text);
   while (cells[cells.length - 1] === '') cells.pop();
   return { number: index + 1, text: toAscii(text), cells };
 }
@@ -79,9 +82,8 @@ function isLabel({ text }: Line): boolean {
 
 /** A line that could hold a point is never taken for a title, so that a slip in the first point is not passed over. */
 function isTitle({ text, cells }: Line): boolean {
-  return (
-    cells.length === 0 || (WORD.test(text) && !TWO_NUMBERS.test(text) && !/^[-+.\d]/.test(text) && !HOLE.test(text))
-  );
+  const couldBePoint = HALF_A_POINT.test(text) || TWO_NUMBERS.test(cells.join(' '));
+  return cells.length === 0 || (WORD.test(text) && !couldBePoint && !HOLE.test(text));
 }
 
 /** Finds the x and the y of each line in typed or pasted text, or gives the cause why it cannot. */

@@ -1,4 +1,4 @@
-import type { Circle, Contours } from '../geometry';
+import type { Circle } from '../geometry';
 import type { EntryReader } from '../numbers';
 import type { Fact } from '../tools';
 import type { SectionPicture } from './picture';
@@ -43,7 +43,7 @@ export interface Shape {
   hollowHint?: string;
   /** Given by an outline, not by sizes. */
   drawn?: boolean;
-  /** A typical one, for its icon. */
-  sample(): Contours;
+  /** A typical one, with names in place of sizes: its icon, and the guide to its fields while they are empty. */
+  sample: SectionPicture;
   read(entries: SectionEntries, reader: EntryReader): Section | undefined;
 }

@@ -1,10 +1,14 @@
+import { withoutRepeats } from '../geometry';
 import { formatSize, isAbove, isBelow, type EntryReader, type Unit } from '../numbers';
 import { fitBore, readTypedBore } from './bore';
+import type { SectionPicture } from './picture';
 import { rememberRecent } from './remember';
 import type { SectionEntries } from './section-entries';
 import type { Bore, Section, Shape } from './shape';
 import type { Dims, ShapeRules } from './shape-rules';
 import { sizedSection } from './sized-section';
+
+const PLAIN_ON_A_DRAWING = / (\(overall\)|thickness|diameter|radius)$/;
 
 function readDims<Name extends string>(
   rules: ShapeRules<Name>,
@@ -25,6 +29,19 @@ function readDims<Name extends string>(
   if (!broken) return dims;
   const { field, must, of, limitMm } = broken;
   return reader.refuse(field, `Invalid size: it must be ${must} ${of} (${formatSize(limitMm, unit)})`);
+}
+
+function sampleOf<Name extends string>({ label, fields, sample, outline, marks }: ShapeRules<Name>): SectionPicture {
+  const places = marks(sample);
+  return {
+    name: label,
+    contours: { outline: withoutRepeats(outline(sample)), holes: [] },
+    marks: fields.map(({ name, label }) => ({
+      ...places[name],
+      field: name,
+      text: label.replace(PLAIN_ON_A_DRAWING, ''),
+    })),
+  };
 }
 
 /** Makes a shape from its rules. Reading, checking and boring out are the same for all of them. */
@@ -51,6 +68,5 @@ export function sizedShape<Name extends string>(rules: ShapeRules<Name>): Shape 
       : sectionOf(dims, entries.unit, bore);
   }
 
-  const sample: Shape['sample'] = () => ({ outline: rules.outline(rules.sample), holes: [] });
-  return { id, label, fields, bores: hollow?.bores ?? [], hollowHint: hollow?.hint, sample, read };
+  return { id, label, fields, bores: hollow?.bores ?? [], hollowHint: hollow?.hint, sample: sampleOf(rules), read };
 }

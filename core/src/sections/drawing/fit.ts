@@ -6,7 +6,7 @@ import { marksExtent, type MarkPlane } from './marks';
 /** However long its labels, the section keeps this share of the frame. */
 const LEAST_SHARE = 0.2;
 
-export interface Subject {
+interface Subject {
   bounds: Bounds;
   marks: readonly DimensionMark[];
   /** How the marks' plane looks to the viewer, still in mm with y up. By default it faces the viewer. */
@@ -15,22 +15,22 @@ export interface Subject {
   silhouette?: Bounds;
 }
 
+export function planeAt({ bounds, project }: Omit<Subject, 'marks'>, scale: number, origin: Point): MarkPlane {
+  const toPage = (point: Point): Point => {
+    const { x, y } = project ? project(point) : point;
+    return { x: origin.x + x * scale, y: origin.y - y * scale };
+  };
+  return { bounds, scale, toPage };
+}
+
 /** The largest scale at which the metal and its marks, centred, stay `margin` inside the frame. */
 export function fitPlane(subject: Subject, frame: DrawingFrame, margin: number): MarkPlane & { origin: Point } {
-  const { bounds, marks, project = (point) => point, silhouette = bounds } = subject;
-  const planeAt = (scale: number, origin: Point): MarkPlane => ({
-    bounds,
-    scale,
-    toPage: (point) => {
-      const { x, y } = project(point);
-      return { x: origin.x + x * scale, y: origin.y - y * scale };
-    },
-  });
+  const { bounds, marks, silhouette = bounds } = subject;
   const extentAt = (scale: number): Bounds =>
     boundsOf([
       { x: silhouette.minX * scale, y: -silhouette.minY * scale },
       { x: silhouette.maxX * scale, y: -silhouette.maxY * scale },
-      ...marksExtent(marks, planeAt(scale, ORIGIN)),
+      ...marksExtent(marks, planeAt(subject, scale, ORIGIN)),
     ]);
   const scaleLeaving = (taken: (side: 'width' | 'height') => number): number =>
     Math.min(
@@ -48,5 +48,5 @@ export function fitPlane(subject: Subject, frame: DrawingFrame, margin: number):
   }
   const middle = centreOfBounds(extentAt(scale));
   const origin = { x: frame.width / 2 - middle.x, y: frame.height / 2 - middle.y };
-  return { ...planeAt(scale, origin), origin };
+  return { ...planeAt(subject, scale, origin), origin };
 }

@@ -15,7 +15,7 @@ export const angle = sizedShape<'legA' | 'legB' | 'thickness' | 'rootRadius' | '
     { name: 'rootRadius', label: 'Root radius', optional: true },
     { name: 'toeRadius', label: 'Toe radius', optional: true },
   ],
-  sample: { legA: 30, legB: 30, thickness: 9, rootRadius: 3, toeRadius: 0 },
+  sample: { legA: 32, legB: 30, thickness: 8, rootRadius: 4, toeRadius: 3 },
   bounds: ({ legA, legB, thickness, rootRadius }) => {
     const shorter = Math.min(legA, legB);
     return [

@@ -68,6 +68,10 @@ function checked(contours: Contours, unit: Unit): Section | string {
   return `Invalid outline: ${fault.cause}${at ? ` at (${pointText(at, unit, 3)})` : ''}`;
 }
 
+/** A lipped channel. */
+const SAMPLE_X = [0, 30, 30, 19, 19, 24, 24, 6, 6, 11, 11, 0];
+const SAMPLE_Y = [0, 0, 26, 26, 20, 20, 6, 6, 20, 20, 26, 26];
+
 const remembered = rememberRecent<Section | string>();
 
 export const custom: Shape = {
@@ -76,10 +80,10 @@ export const custom: Shape = {
   fields: [],
   bores: [],
   drawn: true,
-  sample: () => {
-    const xs = [0, 30, 30, 18, 18, 23, 23, 7, 7, 0];
-    const ys = [0, 0, 26, 26, 19, 19, 7, 7, 18, 14];
-    return { outline: xs.map((x, i) => ({ x, y: ys[i] })), holes: [] };
+  sample: {
+    name: 'Custom',
+    contours: { outline: SAMPLE_X.map((x, i) => ({ x, y: SAMPLE_Y[i] })), holes: [] },
+    marks: [],
   },
   read(entries, reader) {
     const contours = customContours(entries);
