@@ -1,4 +1,4 @@
-import { copyOfAlloy, type Alloy } from '../grades';
+import { alloyRef, copyOfAlloy, findAlloy, type Alloy } from '../grades';
 import { checkGrade, type GradeCheck } from './check-grade';
 import { checkNotes } from './check-notes';
 import { findGrades, type GradeMatches } from './find-grades';
@@ -24,7 +24,7 @@ export function finderResults(inputs: FinderInputs, alloys: readonly Alloy[]): F
   if (known?.alloys !== alloys)
     worked.set(inputs.rawEntries, (known = { alloys, matches: reading && findGrades(reading, alloys) }));
   const pinned = inputs.target;
-  const target = pinned && (alloys.find(({ id, own }) => id === pinned.id && own === pinned.own) ?? pinned);
+  const target = pinned && (findAlloy(alloys, alloyRef(pinned)) ?? pinned);
   return { matches: known.matches, target: target && checkGrade(reading ?? new Map(), target) };
 }
 

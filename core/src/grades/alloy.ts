@@ -19,6 +19,10 @@ export function alloyRef({ id, own }: Alloy): MaterialRef {
   return { kind: own ? 'own' : 'grade', id };
 }
 
+export function findAlloy(alloys: readonly Alloy[], { kind, id }: MaterialRef): Alloy | undefined {
+  return alloys.find((alloy) => alloy.id === id && alloyRef(alloy).kind === kind);
+}
+
 export function alloyChoice(alloy: Alloy): MaterialChoice {
   return { ref: alloyRef(alloy), name: alloy.designation, density: alloy.density, family: alloy.family };
 }
