@@ -1,4 +1,3 @@
-import { FRACTION_KEYS } from '@billetwise/core';
 import { use, type ReactNode } from 'react';
 import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
@@ -6,11 +5,13 @@ import { InSheetContext } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
 
 interface KeyTarget {
+  name: string;
+  keys: readonly string[];
   press: (key: string) => void;
   inSheet: boolean;
 }
 
-/** The inch field that has the focus. */
+/** The focused field, if it has keys of its own. */
 export const useKeyTarget = create<{ target?: KeyTarget }>(() => ({}));
 
 // A browser moves the focus to whatever is pressed, and the keys would go with it.
@@ -21,14 +22,14 @@ export function FractionKeys(): ReactNode {
   const target = useKeyTarget((state) => state.target);
   if (target?.inSheet !== use(InSheetContext)) return null;
   return (
-    <View role="toolbar" aria-label="Fraction keys" className="border-t border-hairline bg-sheet" {...KEEP_FOCUS}>
+    <View role="toolbar" aria-label={target.name} className="border-t border-hairline bg-sheet" {...KEEP_FOCUS}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow justify-center gap-1 p-1"
       >
-        {FRACTION_KEYS.map((key) => (
+        {target.keys.map((key) => (
           <Pressable
             key={key}
             role="button"

@@ -1,27 +1,44 @@
-import { pressFractionKey } from '@billetwise/core';
+import { FRACTION_KEYS, pressFractionKey } from '@billetwise/core';
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { InSheetContext } from '@/components/ui/input';
 import { Field, type FieldProps } from './field';
 import { useKeyTarget } from './fraction-keys';
+
+/** Keys that a number pad lacks, and what each makes of a field's text. */
+export interface KeySet {
+  name: string;
+  keys: readonly string[];
+  press: (text: string, key: string) => string;
+}
+
+const FRACTIONS: KeySet = { name: 'Fraction keys', keys: FRACTION_KEYS, press: pressFractionKey };
 
 export interface NumberFieldProps extends FieldProps {
   value: string;
   onChangeText: (text: string) => void;
   /** Offers the fraction keys while it has the focus. */
   fractions?: boolean;
+  /** Offers these keys instead. */
+  keySet?: KeySet;
 }
 
-export function NumberField({ fractions, onFocus, onBlur, ...field }: NumberFieldProps): ReactNode {
+export function NumberField({
+  fractions,
+  keySet = fractions ? FRACTIONS : undefined,
+  onFocus,
+  onBlur,
+  ...field
+}: NumberFieldProps): ReactNode {
   const inSheet = use(InSheetContext);
   const [focused, setFocused] = useState(false);
-  const type = useEffectEvent((key: string) => field.onChangeText(pressFractionKey(field.value, key)));
+  const type = useEffectEvent((key: string) => keySet && field.onChangeText(keySet.press(field.value, key)));
 
   useEffect(() => {
-    if (!focused || !fractions) return;
-    const target = { press: (key: string): void => type(key), inSheet };
+    if (!focused || !keySet) return;
+    const target = { ...keySet, press: (key: string): void => type(key), inSheet };
     useKeyTarget.setState({ target });
     return () => useKeyTarget.setState((state) => (state.target === target ? { target: undefined } : state));
-  }, [focused, fractions, inSheet]);
+  }, [focused, keySet, inSheet]);
 
   return (
     <Field
