@@ -39,6 +39,8 @@ export interface SummaryTable {
 
 /** A calculation in brief. The row in Saved, the job card and the shared text all read it. */
 export interface Summary {
+  /** What its PDF is called, where that is not a job card: "Quotation". */
+  heading?: string;
   /** One line that says what was worked out, also offered as its name: "Hex 17 mm, CW614N". */
   subject: string;
   /** The one result that matters most, with its unit: "2.12 kg/m". */
