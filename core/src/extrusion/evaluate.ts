@@ -14,19 +14,12 @@ import type { CalculatorInputs } from './inputs';
 import { readValues, type CalculatorValues } from './read-inputs';
 import { circleFigure, sectionFigures } from './section-figures';
 import { kgPerMetre } from './weights';
+import { given } from './worked';
 
 export interface CalculatorOutcome extends Outcome, CalculatorValues {
   kgPerM?: number;
   billetKg?: number;
   picture?: SectionPicture;
-}
-
-/** Works a result out only when all that it depends on is there. */
-function given<Values extends unknown[], Result>(
-  work: (...values: Values) => Result,
-  ...values: { [I in keyof Values]: NoInfer<Values[I]> | undefined }
-): Result | undefined {
-  return values.includes(undefined) ? undefined : work(...(values as Values));
 }
 
 function dieWarning({ cavities, diameterMm }: DieFace, unit: Unit): string {

@@ -10,7 +10,7 @@ function weightFigures(areaMm2: number, density: number, unit: Unit): Figure[] {
   const metric = [
     worked({
       id: 'kgPerM',
-      label: 'Weight per metre',
+      label: 'Weight',
       value: kgPerM,
       unit: 'kg/m',
       words: 'area × density ÷ 1000',
@@ -18,7 +18,7 @@ function weightFigures(areaMm2: number, density: number, unit: Unit): Figure[] {
     }),
     worked({
       id: 'kgPerFt',
-      label: 'Weight per foot',
+      label: 'Per foot',
       value: kgPerFt,
       unit: 'kg/ft',
       words: `weight per metre × ${M_PER_FT}`,
@@ -28,7 +28,7 @@ function weightFigures(areaMm2: number, density: number, unit: Unit): Figure[] {
   if (unit === 'mm') return metric;
   const pounds = worked({
     id: 'lbPerFt',
-    label: 'Pounds per foot',
+    label: 'In pounds',
     value: kgPerFt / KG_PER_LB,
     unit: 'lb/ft',
     words: `weight per foot ÷ ${KG_PER_LB}`,

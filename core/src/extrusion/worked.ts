@@ -21,3 +21,11 @@ export function worked({ format = formatAmount, words, numbers, ...parts }: Figu
   };
   return figure;
 }
+
+/** Works a result out only when all that it depends on is there. */
+export function given<Values extends unknown[], Result>(
+  work: (...values: Values) => Result,
+  ...values: { [I in keyof Values]: NoInfer<Values[I]> | undefined }
+): Result | undefined {
+  return values.includes(undefined) ? undefined : work(...(values as Values));
+}

@@ -5,7 +5,7 @@ import type { HollowRules } from './shape-rules';
 export function pinHole<Name extends string>(within: Name): HollowRules<Name> {
   return {
     bores: ['round'],
-    hint: 'Pin hole',
+    hint: 'pin hole',
     room: (dims) => ({
       within,
       innerSide: 'bottom',

@@ -1,4 +1,4 @@
-import { boundsOf, centreOfBounds, movePoint, rectangleRing, type Bounds, type Point } from '../../geometry';
+import { boundsOf, centreOfBounds, movePoint, rectangleRing, type Bounds, type Point, type Ring } from '../../geometry';
 import { clamp } from '../../numbers';
 import type { SectionPicture } from '../picture';
 import type { DrawingFrame, DrawnMark } from './drawing';
@@ -15,8 +15,8 @@ export interface BarTurn {
 export const BAR_AT_REST: BarTurn = { yaw: -0.68, pitch: 0.24 };
 
 // In multiples of the section's larger side.
-const HALF_LENGTH = 1.35;
-const EYE_DISTANCE = 6.5;
+export const BAR_HALF_LENGTH = 1.35;
+export const BAR_EYE_DISTANCE = 6.5;
 
 const MARGIN = 10;
 const RADIANS_PER_PIXEL = 0.011;
@@ -24,19 +24,19 @@ const STEEPEST_PITCH = 1.1;
 /** A longer outline is framed by its corners, so that turning it costs no more than turning a round. */
 const MOST_TRACKED_POINTS = 200;
 
-/** A short length of the section, centred on `centre` and on z = 0, seen from a point on the z axis. */
-export interface BarPose extends DrawingFrame {
+/** A short length of the section, turned about its middle and seen in perspective from a point on the z axis. */
+export interface BarPose {
   turn: BarTurn;
-  centre: Point;
-  sizeMm: number;
-  halfLengthMm: number;
-  eyeDistanceMm: number;
-  /** Where the bar's middle is on the page, and the page units to a millimetre there. */
-  origin: Point;
-  scale: number;
+  /** The edges of the frame where it cuts the bar's middle, in multiples of the section's larger side. */
+  window: { left: number; right: number; top: number; bottom: number };
   /** The dimensions, on whichever end faces the viewer. They fade as it turns edge-on. */
   marks: DrawnMark[];
   marksOpacity: number;
+}
+
+export function barMeasures(outline: Ring): { bounds: Bounds; centre: Point; sizeMm: number } {
+  const bounds = boundsOf(outline);
+  return { bounds, centre: centreOfBounds(bounds), sizeMm: Math.max(bounds.width, bounds.height) };
 }
 
 export function turnBar({ yaw, pitch }: BarTurn, drag: Point): BarTurn {
@@ -48,13 +48,11 @@ export function turnBar({ yaw, pitch }: BarTurn, drag: Point): BarTurn {
 
 /** Frames the bar at rest, and gives its pose at any turn. It keeps its place, and shrinks only to stay in the frame. */
 export function frameBar(
-  { contours: { outline }, marks }: SectionPicture,
+  { contours: { outline }, marks }: Pick<SectionPicture, 'contours' | 'marks'>,
   frame: DrawingFrame,
 ): (turn: BarTurn) => BarPose {
-  const bounds = boundsOf(outline);
-  const centre = centreOfBounds(bounds);
-  const sizeMm = Math.max(bounds.width, bounds.height);
-  const [halfLengthMm, eyeDistanceMm] = [HALF_LENGTH * sizeMm, EYE_DISTANCE * sizeMm];
+  const { bounds, centre, sizeMm } = barMeasures(outline);
+  const [halfLengthMm, eyeDistanceMm] = [BAR_HALF_LENGTH * sizeMm, BAR_EYE_DISTANCE * sizeMm];
   const tracked =
     outline.length > MOST_TRACKED_POINTS
       ? rectangleRing(bounds.width, bounds.height).map((corner) => movePoint(corner, centre))
@@ -76,28 +74,26 @@ export function frameBar(
     MARGIN,
   );
   const { origin } = rest;
+  const edges = { left: -origin.x, right: frame.width - origin.x, top: origin.y, bottom: origin.y - frame.height };
 
   return (turn) => {
     const { minX, minY, maxX, maxY } = silhouetteAt(turn);
-    const toEdges = [
-      origin.x / minX,
-      origin.y / maxY,
-      (frame.width - origin.x) / maxX,
-      (frame.height - origin.y) / minY,
-    ];
-    const scale = Math.min(rest.scale, ...toEdges.map(Math.abs));
+    const scale = Math.min(
+      rest.scale,
+      ...[edges.left / minX, edges.right / maxX, edges.top / maxY, edges.bottom / minY].map(Math.abs),
+    );
     const facing = Math.cos(turn.yaw) * Math.cos(turn.pitch);
+    const size = scale * sizeMm;
     return {
-      ...frame,
       turn,
-      centre,
-      sizeMm,
-      halfLengthMm,
-      eyeDistanceMm,
-      origin,
-      scale,
+      window: {
+        left: edges.left / size,
+        right: edges.right / size,
+        top: edges.top / size,
+        bottom: edges.bottom / size,
+      },
       marks: drawMarks(marks, planeAt({ bounds, project: endSeenAt(turn, facing < 0 ? -1 : 1) }, scale, origin)),
-      marksOpacity: clamp(6 * (Math.abs(facing) - HALF_LENGTH / EYE_DISTANCE), 0, 1),
+      marksOpacity: clamp(6 * (Math.abs(facing) - BAR_HALF_LENGTH / BAR_EYE_DISTANCE), 0, 1),
     };
   };
 }

@@ -14,7 +14,7 @@ export interface DrawnMark {
   /** An SVG path to fill. */
   arrowheads: string;
   /** `x` is the middle of the text, and `y` its baseline. */
-  label: { x: number; y: number; text: string };
+  label: { x: number; y: number; width: number; text: string };
 }
 
 export interface DrawnPart {

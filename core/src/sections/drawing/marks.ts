@@ -101,7 +101,12 @@ export function drawMarks(marks: readonly DimensionMark[], plane: MarkPlane): Dr
       field: mark.field,
       lines: lines.map(linePath).join(''),
       arrowheads: arrowheads.map((corners) => `${linePath(corners)}Z`).join(''),
-      label: { x: pageNumber(labelCentre.x), y: pageNumber(labelCentre.y + labelHalf.y), text: mark.text },
+      label: {
+        x: pageNumber(labelCentre.x),
+        y: pageNumber(labelCentre.y + labelHalf.y),
+        width: pageNumber(2 * labelHalf.x),
+        text: mark.text,
+      },
     };
   });
 }

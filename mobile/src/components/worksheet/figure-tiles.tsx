@@ -9,13 +9,23 @@ import { useShowWorking } from './working-sheet';
 export interface TileLook {
   icon: LucideIcon;
   tone?: Tone;
+  /** The ids of the same result in other units, shown under it. */
+  alsoIn?: readonly string[];
 }
 
-const FigureTile = memo(function FigureTile({ id, icon, tone = 'action' }: TileLook & { id: string }): ReactNode {
+const FigureTile = memo(function FigureTile({
+  id,
+  icon,
+  tone = 'action',
+  alsoIn,
+}: TileLook & { id: string }): ReactNode {
   const showWorking = useShowWorking();
   return (
     <Tile label={useFigurePart(id, 'label') ?? ''} icon={icon} tone={tone} onPress={() => showWorking(id)}>
       <FigureValue id={id} variant="figure" />
+      {alsoIn?.map((other) => (
+        <FigureValue key={other} id={other} variant="mono" />
+      ))}
       <FigureHint id={id} />
     </Tile>
   );

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { BilletPanel } from '@/components/calculator/billet-panel';
+import { CalculatorReadout } from '@/components/calculator/calculator-readout';
+import { CalculatorResults } from '@/components/calculator/calculator-results';
+import { CustomOutline } from '@/components/calculator/custom-outline';
+import { CutBars } from '@/components/calculator/cut-bars';
+import { LiveViews } from '@/components/calculator/live-views';
+import { MaterialField } from '@/components/materials/material-field';
+import { HollowControls } from '@/components/section/hollow-controls';
+import { ShapePicker } from '@/components/section/shape-picker';
+import { SizeFields } from '@/components/section/size-fields';
+import { Panel } from '@/components/ui/panel';
+import { ToolBody } from '@/components/worksheet/tool-body';
+import { ToolPage } from '@/components/worksheet/tool-page';
+import { UnitSwitch } from '@/components/worksheet/unit-switch';
+import { useWide } from '@/hooks/use-wide';
+
+export default function CalculatorScreen(): ReactNode {
+  const wide = useWide();
+  return (
+    <ToolPage readout={<CalculatorReadout />}>
+      <ToolBody
+        inputs={
+          <>
+            <ShapePicker />
+            <Panel>
+              <SizeFields autoFocus />
+              <HollowControls beside={<UnitSwitch />} />
+              <CustomOutline />
+            </Panel>
+            {!wide && <LiveViews />}
+            <Panel>
+              <MaterialField />
+            </Panel>
+            <BilletPanel />
+            {wide && <CutBars />}
+          </>
+        }
+        results={
+          <>
+            {wide && <LiveViews />}
+            <CalculatorResults />
+            {!wide && <CutBars />}
+          </>
+        }
+      />
+    </ToolPage>
+  );
+}
