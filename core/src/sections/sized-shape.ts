@@ -5,7 +5,7 @@ import type { SectionPicture } from './picture';
 import { rememberRecent } from './remember';
 import type { SectionEntries } from './section-entries';
 import type { Bore, Section, Shape } from './shape';
-import type { Dims, ShapeRules } from './shape-rules';
+import type { Dims, MarkPlace, ShapeRules } from './shape-rules';
 import { sizedSection } from './sized-section';
 
 const PLAIN_ON_A_DRAWING = / (\(overall\)|thickness|diameter|radius)$/;
@@ -32,7 +32,7 @@ function readDims<Name extends string>(
 }
 
 function sampleOf<Name extends string>({ label, fields, sample, outline, marks }: ShapeRules<Name>): SectionPicture {
-  const places = marks(sample);
+  const places: Record<string, MarkPlace> = marks(sample);
   return {
     name: label,
     contours: { outline: withoutRepeats(outline(sample)), holes: [] },

@@ -17,12 +17,11 @@ import { EntryField } from '@/components/worksheet/entry-field';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
 function BoreEntry({ field }: { field: BoreField }): ReactNode {
-  const text = useWatch(useWorksheet<SectionEntries>(), ({ inputs }) => boreText(inputs, field));
   return (
     <EntryField<SectionEntries>
       field={field}
       label={BORE_LABELS[field]}
-      value={text}
+      read={(inputs) => boreText(inputs, field)}
       write={(inputs, _, typed) => setBoreEntry(inputs, field, typed)}
     />
   );

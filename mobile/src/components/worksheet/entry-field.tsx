@@ -7,18 +7,20 @@ import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 interface Props<I> extends Omit<NumberFieldProps, 'value' | 'onChangeText' | 'error' | 'fractions'> {
   /** Its key in `rawEntries`. One of the model's `sizeFields` is in the worksheet's unit. */
   field: string;
+  /** For a field that another one fills. */
+  read?: (inputs: I) => string;
   /** For a field whose text changes others too. */
   write?: (inputs: I, field: string, text: string) => I;
 }
 
 /** A field of the worksheet, with its refusal beside it. */
-export function EntryField<I extends Entries>({ field, write = setEntry, ...props }: Props<I>): ReactNode {
+export function EntryField<I extends Entries>({ field, read, write = setEntry, ...props }: Props<I>): ReactNode {
   const sheet = useWorksheet<I>();
   const [text, problem, unit] = useWatch(
     sheet,
     ({ inputs, outcome }) =>
       [
-        inputs.rawEntries[field],
+        read ? read(inputs) : inputs.rawEntries[field],
         outcome.problems[field],
         sheet.model.sizeFields.includes(field) ? inputs.unit : undefined,
       ] as const,
