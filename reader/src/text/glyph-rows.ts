@@ -1,4 +1,14 @@
-import { type Box, boxCentre, boxGap, boxHeight, boxWidth, joinBoxes, longSide, transposeBox } from '../raster/box';
+import {
+  type Box,
+  boxArea,
+  boxCentre,
+  boxGap,
+  boxHeight,
+  boxWidth,
+  joinBoxes,
+  longSide,
+  transposeBox,
+} from '../raster/box';
 import type { Component, Labelled } from '../raster/components';
 import { cluster } from '../raster/groups';
 import { ratio } from '../raster/statistics';
@@ -25,6 +35,11 @@ const POINT_GAP = 1.35;
 const WIDEST_GLYPH = 3.6;
 /** A dash of a centre line is slimmer than this, and a "1" with its flag is not. */
 const DASH_SLIMNESS = 6;
+
+/** Lettering inks more of its box than this. The corner of a dimension bracket inks less. */
+const LEAST_COVER = 0.1;
+/** A "1" is no taller than the digits beside it, and an extension line may be. */
+const TALLEST_ONE = 1.15;
 
 const isDash = ({ box, area }: Component): boolean =>
   ratio(boxWidth(box), boxHeight(box)) > DASH_SLIMNESS || area < longSide(box);
@@ -63,7 +78,9 @@ function rowsAlong(angleDeg: 0 | -90, glyphs: Component[], pieces: Component[]):
   const upright = glyphs
     .map(level)
     .filter(({ box }) => boxHeight(box) >= SMALLEST_GLYPH_PX && boxWidth(box) <= WIDEST_GLYPH * boxHeight(box));
-  return cluster(upright, (a, b) => follows(a.box, b.box, boxes))
+  const towers = (a: (typeof all)[0], b: (typeof all)[0]): boolean =>
+    isDash(a.piece) && boxHeight(a.box) > TALLEST_ONE * boxHeight(b.box);
+  return cluster(upright, (a, b) => follows(a.box, b.box, boxes) && !towers(a, b) && !towers(b, a))
     .filter((row) => row.length > 1 || boxHeight(row[0].box) >= 0.6 * boxWidth(row[0].box))
     .map((row) => {
       const bounds = joinBoxes(row.map(({ box }) => box));
@@ -102,7 +119,9 @@ export function findGlyphRows({ width, height, components }: Labelled): GlyphRow
     ({ box, area }) => area > 2 && longSide(box) <= LARGEST_GLYPH_SHARE * Math.max(width, height),
   );
   if (pieces.length > MOST_PIECES) return [];
-  const glyphs = pieces.filter(({ box }) => longSide(box) >= SMALLEST_GLYPH_PX);
+  const glyphs = pieces.filter(
+    ({ box, area }) => longSide(box) >= SMALLEST_GLYPH_PX && area >= LEAST_COVER * boxArea(box),
+  );
   // Digits are taller than they are wide.
   const likelihood = (row: GlyphRow): number =>
     row.glyphs.length +

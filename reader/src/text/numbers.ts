@@ -56,7 +56,8 @@ function parse(reading: string): Pick<PrintedNumber, 'value' | 'kind' | 'unit' |
   const text = reading
     .replace(/^[-_—<>|:~*'"\s]+|[-_—<>|:~*,\s]+$/g, '')
     .replace(/^\((.*)\)$/, '$1')
-    .replace(/(?<=[\d.,])[Oo](?![dD.])|^[Oo](?=[.,]\d)/g, '0')
+    .replace(/(?<=[\d.,])[Oo](?![dD.])|[Oo](?=[.,]\d)/g, '0')
+    .replace(/(?<=\d[.,]?)S(?![a-z])/gi, '5')
     // No size starts with a zero and another digit: that zero is a Ø.
     .replace(/^[0OoQ@]\s?(?=\d)/, 'Ø');
   const [, digits, mark] = SIZE.exec(text) ?? [];

@@ -28,7 +28,8 @@ const EXPECTED = /^[ -~°±×ØøΦφ″”²]?$/;
 
 let expectedClasses: number[] | undefined;
 
-export function stripOf(box: Box, angleDeg: 0 | 90 | -90): Strip {
+/** For level or upright text. */
+export function stripOf(box: Box, angleDeg: number): Strip {
   const [lengthPx, heightPx] = angleDeg === 0 ? [boxWidth(box), boxHeight(box)] : [boxHeight(box), boxWidth(box)];
   return { centre: boxCentre(box), lengthPx, heightPx, angleDeg };
 }

@@ -1,0 +1,86 @@
+import { type Mask, valueAt } from '../raster/raster';
+import { levelAt, type Line, THICKEST_STROKE_PX } from './lines';
+import { arrowLength, hasTick } from './terminators';
+
+/** A place on a line where a dimension could end. */
+export interface Stop {
+  position: number;
+  /** Half the width of the stroke that crosses here. The size may run to its middle or to either side. */
+  slackPx: number;
+  isCrossed: boolean;
+  /** The lengths of the arrowheads that point at it from the lower and the higher side, or 0. */
+  arrowBefore: number;
+  arrowAfter: number;
+  hasTick: boolean;
+}
+
+type Place = Pick<Stop, 'position' | 'slackPx' | 'isCrossed'>;
+
+/** In text heights: how far a crossing line must reach, and how far short of one an arrow may stop. */
+const CROSSING_REACH = 0.42;
+const SHORT_OF = 0.35;
+const LEAST_REACH_PX = 7;
+
+function crossings({ from, reaches }: Line, leastReach: number): Place[] {
+  const places: Place[] = [];
+  for (let start = 0, end = 0; start < reaches.length; start = ++end) {
+    while (reaches[end] >= leastReach) end++;
+    if (end === start) continue;
+    // An arrowhead or a tick widens the foot of a crossing line, so only its longest columns place it.
+    const stretch = reaches.slice(start, end);
+    const long = Math.min(0.8 * Math.max(...stretch), 2 * leastReach);
+    const first = from + start + stretch.findIndex((reach) => reach >= long);
+    const last = from + start + stretch.findLastIndex((reach) => reach >= long) + 1;
+    if (last - first <= THICKEST_STROKE_PX)
+      places.push({ position: (first + last) / 2, slackPx: (last - first) / 2, isCrossed: true });
+    else places.push(...[first, last].map((position) => ({ position, slackPx: 0, isCrossed: true })));
+  }
+  return places;
+}
+
+/** A line's end, moved on to the extension line that it stops just short of. */
+function endOf(ink: Mask, line: Line, way: 1 | -1, leastReach: number, textPx: number): Place {
+  const end = way > 0 ? line.to : line.from;
+  const y = levelAt(line, end);
+  const isCrossedAt = (ahead: number): boolean =>
+    [1, -1].some((side) =>
+      [0, 0.25, 0.5, 0.75, 1].every((share) => valueAt(ink, end + way * (ahead + 0.5), y + side * share * leastReach)),
+    );
+  for (let ahead = 0; ahead <= SHORT_OF * textPx; ahead++) {
+    let width = 0;
+    while (width <= THICKEST_STROKE_PX && isCrossedAt(ahead + width)) width++;
+    const slackPx = width > THICKEST_STROKE_PX ? 0 : width / 2;
+    if (width > 0) return { position: end + way * (ahead + slackPx), slackPx, isCrossed: true };
+  }
+  return { position: end, slackPx: 0, isCrossed: false };
+}
+
+export function findStops(ink: Mask, line: Line, textPx: number): Stop[] {
+  const leastReach = line.thicknessPx / 2 + Math.max(LEAST_REACH_PX, CROSSING_REACH * textPx);
+  const crossed = crossings(line, leastReach);
+  const ends = ([-1, 1] as const)
+    .filter(
+      (way) =>
+        !crossed.some(({ position, slackPx }) => Math.abs(position - (way > 0 ? line.to : line.from)) <= slackPx + 3),
+    )
+    .map((way) => endOf(ink, line, way, leastReach, textPx));
+
+  const stops = [...crossed, ...ends].map((place): Stop => {
+    const arrowBefore = arrowLength(ink, line, Math.min(line.to, place.position - place.slackPx), -1, textPx);
+    const arrowAfter = arrowLength(ink, line, Math.max(line.from, place.position + place.slackPx), 1, textPx);
+    return {
+      ...place,
+      arrowBefore,
+      arrowAfter,
+      hasTick: arrowBefore + arrowAfter === 0 && hasTick(ink, line, place.position, textPx),
+    };
+  });
+  // The base of a broad arrowhead passes for a crossing line.
+  const isInArrow = (stop: Stop): boolean =>
+    stop.arrowBefore + stop.arrowAfter === 0 &&
+    stops.some(({ position, slackPx, arrowBefore, arrowAfter }) => {
+      const length = stop.position < position ? arrowBefore : arrowAfter;
+      return length > 0 && Math.abs(stop.position - position) <= slackPx + length + 2;
+    });
+  return stops.filter((stop) => !isInArrow(stop)).sort((a, b) => a.position - b.position);
+}

@@ -1,0 +1,64 @@
+import { type Mask, valueAt } from '../raster/raster';
+import { levelAt, type Line } from './lines';
+
+/** In text heights. */
+const LONGEST_ARROW = 2.6;
+const LONGEST_TICK = 1.2;
+/** An arrowhead's length over its half-width: from a right-angled V to a needle. */
+const BLUNTEST = 0.75;
+const SHARPEST = 12;
+/** Its barbs stand at least this far clear of the line. */
+const LEAST_BARB_PX = 1.5;
+const SHORTEST_ARROW_PX = 5;
+const TICK_ANGLES = [45, 60, 120, 135].map((degrees) => (degrees * Math.PI) / 180);
+
+/**
+ * The length of the arrowhead that starts at `tip` and widens in the direction `way`, or 0.
+ * It follows the outermost ink that is mirrored in the line, so filled, hollow and open heads all count.
+ */
+export function arrowLength(ink: Mask, line: Line, tip: number, way: 1 | -1, textPx: number): number {
+  const shaft = line.thicknessPx / 2;
+  const halfWidths: number[] = [];
+  let [peak, peakAt] = [0, 0];
+  for (let along = 0, last = shaft + 3; along < LONGEST_ARROW * textPx; along++) {
+    const x = tip + way * (along + 1.5);
+    const y = levelAt(line, x);
+    const isInk = (offset: number): boolean => valueAt(ink, x, y + offset) > 0;
+    const isMirrored = (half: number): boolean =>
+      (isInk(half) && (isInk(-half) || isInk(1 - half))) || (isInk(-half) && isInk(half - 1));
+    let half = last + 2;
+    while (half > 0 && !isMirrored(half)) half -= 0.5;
+    halfWidths.push((last = half));
+    // The first columns may still be in the blurred corner of a crossing line.
+    if (half > peak || along < 3) [peak, peakAt] = [half, along];
+    if (along > 2 * peakAt + SHORTEST_ARROW_PX + 6 * shaft) return 0;
+    if (peak < shaft + LEAST_BARB_PX || half > (peak + shaft) / 2) continue;
+
+    const length = peakAt + 2;
+    const early = Math.min(...halfWidths.slice(0, Math.ceil(length / 3)));
+    const isWedge = early <= Math.min(peak - 1, 0.75 * peak) && halfWidths[Math.floor(0.6 * peakAt)] >= 0.45 * peak;
+    const isShaped = length >= Math.max(SHORTEST_ARROW_PX, BLUNTEST * peak) && length <= SHARPEST * peak;
+    return isWedge && isShaped && peak >= 1.5 * shaft ? along + 1 : 0;
+  }
+  return 0;
+}
+
+/** An oblique stroke or a dot, which stands in for an arrowhead. */
+export function hasTick(ink: Mask, line: Line, position: number, textPx: number): boolean {
+  const y = levelAt(line, position);
+  const reach = (angle: number): number => {
+    const isInk = (along: number): boolean =>
+      [-0.7, 0, 0.7].some((aside) =>
+        valueAt(ink, position + along * Math.cos(angle) + aside, y + along * Math.sin(angle)),
+      );
+    let along = 1;
+    while (along <= LONGEST_TICK * textPx && isInk(along)) along++;
+    return along;
+  };
+  return TICK_ANGLES.some((angle) =>
+    [reach(angle), reach(angle + Math.PI)].every(
+      (length) =>
+        length * Math.abs(Math.cos(angle)) >= 0.75 * line.thicknessPx + 2.5 && length <= LONGEST_TICK * textPx,
+    ),
+  );
+}
