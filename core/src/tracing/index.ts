@@ -12,6 +12,7 @@ export {
 } from './inputs';
 export * from './measures';
 export * from './model';
-export { partAt, partName, pointsOfPart, stepPart, type OutlinePart } from './selection';
+export * from './overlay';
+export { gripOfPart, partAt, partName, partToDrag, pointsOfPart, stepPart, type OutlinePart } from './selection';
 export { sameContours, type Tracing } from './tracing';
 export * from './viewport';

@@ -1,4 +1,6 @@
 import {
+  boundsOf,
+  centreOfBounds,
   distanceBetween,
   nearestOnSegment,
   ringContains,
@@ -27,6 +29,10 @@ export function pointsOfPart(contours: Contours, { kind, ring, index }: OutlineP
   return kind === 'edge' ? edgeOf(points, index) : [points[index]];
 }
 
+export function gripOfPart(contours: Contours, part: OutlinePart): Point {
+  return centreOfBounds(boundsOf(pointsOfPart(contours, part)));
+}
+
 export function nearestPart(contours: Contours, kind: 'point' | 'edge', at: Point): OutlinePart & { distance: number } {
   let nearest = { kind, ring: 0, index: 0, distance: Infinity };
   ringsOf(contours).forEach((points, ring) =>
@@ -48,6 +54,19 @@ export function partAt(contours: Contours, at: Point, reach: number): OutlinePar
   const edgeLength = distanceBetween(...edgeOf(ringsOf(contours)[edge.ring], edge.index));
   const pointReach = edgeLength < reach ? Infinity : Math.min(reach, Math.hypot(edgeLength / 3, toEdge));
   return toPoint <= pointReach ? point : edge;
+}
+
+/** A drag takes any point, but an edge or a hole only once it is selected, so that panning moves nothing. */
+export function partToDrag(
+  contours: Contours,
+  selected: OutlinePart | undefined,
+  at: Point,
+  reach: number,
+): OutlinePart | undefined {
+  if (selected && selected.kind !== 'point' && distanceBetween(at, gripOfPart(contours, selected)) <= reach)
+    return selected;
+  const { distance, ...point } = nearestPart(contours, 'point', at);
+  return distance <= reach ? point : undefined;
 }
 
 /** Walks through every point, edge and hole in turn, for those who cannot touch one. */

@@ -1,0 +1,72 @@
+import {
+  formatPlain,
+  fromMm,
+  parseSize,
+  roundTo,
+  sameContours,
+  UNIT_MARK,
+  type OutlineMeasure,
+  type Tracing,
+  type Unit,
+} from '@billetwise/core';
+import { useState, type ReactNode } from 'react';
+import { Columns } from '@/components/patterns/columns';
+import { NumberField } from '@/components/patterns/number-field';
+import type { OutlineEditing } from './use-outline-editing';
+
+const SHOWN_DECIMALS: Record<Unit, number> = { mm: 2, inch: 4 };
+
+/** Every key is applied to the outline as it was before the first, so the "4" on the way to "40" leaves no trace. */
+interface Typing {
+  text: string;
+  problem?: string;
+  before: Tracing;
+  apply: OutlineMeasure['apply'];
+  after: Tracing;
+}
+
+interface Props {
+  editing: OutlineEditing;
+  unit: Unit;
+}
+
+function MeasureField({ measure, editing: { tracing, change }, unit }: Props & { measure: OutlineMeasure }): ReactNode {
+  const [typed, setTyped] = useState<Typing>();
+  const typing = typed && sameContours(typed.after, tracing) ? typed : undefined;
+  const { label, valueMm, signed } = measure;
+
+  function type(text: string): void {
+    const { before, apply } = typing ?? { before: tracing, apply: measure.apply };
+    const parsed = parseSize(text, unit, { signed });
+    const after = parsed.status === 'ok' ? apply(parsed.value) : before;
+    setTyped({ text, problem: parsed.status === 'invalid' ? parsed.message : undefined, before, apply, after });
+    change(after, !!typing);
+  }
+
+  return (
+    <NumberField
+      label={label}
+      unit={UNIT_MARK[unit]}
+      // Number pads have no minus sign either.
+      fractions={unit === 'inch' || signed}
+      selectTextOnFocus
+      value={
+        typing?.text ?? (valueMm === undefined ? '' : formatPlain(roundTo(fromMm(valueMm, unit), SHOWN_DECIMALS[unit])))
+      }
+      error={typing?.problem}
+      onChangeText={type}
+      onBlur={() => typing?.problem || setTyped(undefined)}
+    />
+  );
+}
+
+export function MeasureFields({ measures, ...props }: Props & { measures: OutlineMeasure[] }): ReactNode {
+  if (measures.length === 0) return null;
+  return (
+    <Columns>
+      {measures.map((measure) => (
+        <MeasureField key={measure.label + props.unit} measure={measure} {...props} />
+      ))}
+    </Columns>
+  );
+}
