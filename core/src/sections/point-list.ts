@@ -1,5 +1,5 @@
 import { findOutlineFault, MOST_OUTLINE_POINTS, type Contours, type Point, type Ring } from '../geometry';
-import { formatCount, fromMm, parseSize, roundTo, type Unit } from '../numbers';
+import { formatCount, fromMm, parseSize, roundTo, toMm, type Parsed, type Unit } from '../numbers';
 import { readPointRows, type PointRow } from './point-rows';
 
 const LONGEST_LINE = 300;
@@ -8,9 +8,12 @@ const LONGEST_LIST = 70 * MOST_OUTLINE_POINTS;
 
 type ListedPoint = Omit<PointRow, 'x' | 'y'> & { point: Point };
 
-/** A spreadsheet writes the cosine of 90° as 6.12E-17. */
-function withoutExponent(cell: string): string {
-  return /^-?\d([.,]\d+)?e[-+]\d+$/i.test(cell) ? Number(cell.replace(',', '.')).toFixed(9) : cell;
+function parseCoordinate(cell: string, unit: Unit): Parsed {
+  // Plain digits skip the search for other spellings, which would be most of the time spent on a long list.
+  if (/^-?\d{1,4}(\.\d+)?$/.test(cell)) return { status: 'ok', value: toMm(Number(cell), unit) };
+  // A spreadsheet writes the cosine of 90° as 6.12E-17.
+  const scientific = /^-?\d([.,]\d+)?e[-+]\d+$/i.test(cell);
+  return parseSize(scientific ? Number(cell.replace(',', '.')).toFixed(9) : cell, unit, { signed: true });
 }
 
 function isClosed(ring: Ring): boolean {
@@ -55,7 +58,7 @@ export function parsePointList(text: string, unit: Unit): Contours | string {
   for (const row of rows) {
     const point = { x: 0, y: 0 };
     for (const axis of ['x', 'y'] as const) {
-      const parsed = parseSize(withoutExponent(row[axis]), unit, { signed: true });
+      const parsed = parseCoordinate(row[axis], unit);
       if (parsed.status === 'invalid') return `${parsed.message} (“${row[axis]}” on line ${row.line})`;
       if (parsed.status === 'ok') point[axis] = parsed.value;
     }

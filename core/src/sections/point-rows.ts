@@ -24,6 +24,8 @@ interface Columns {
   most: number;
 }
 
+/** Nearly every line of a long list, which is read again on each keystroke in it. */
+const PLAIN_PAIR = /^(-?[\d.]+)(?:, ?|[\t; ])(-?[\d.]+)$/;
 const HOLE = /^\W*(hole|bore|void)s?\W*\d*\W*$/i;
 const OUTLINE = /^\W*(outline|outer)\W*$/i;
 const WORD = /[a-z\u00c0-\uffff]{3}/i;
@@ -54,6 +56,8 @@ function cellsOf(line: string): string[] {
 }
 
 function lineOf(text: string, index: number): Line {
+  const plain = PLAIN_PAIR.exec(text);
+  if (plain) return { number: index + 1, text, cells: [plain[1], plain[2]] };
   const cells = RULE.test(text) ? [] : cellsOf(text);
   while (cells[cells.length - 1] === '') cells.pop();
   return { number: index + 1, text: toAscii(text), cells };

@@ -1,7 +1,24 @@
-import { calculatorModel, pointListText, POINTS_FIELD, setPointList, SHAPES } from '@billetwise/core';
-import type { ReactNode } from 'react';
+import {
+  calculatorModel,
+  customContours,
+  pointListText,
+  POINTS_FIELD,
+  setContours,
+  setPointList,
+  SHAPES,
+} from '@billetwise/core';
+import { useState, type ReactNode } from 'react';
+import { OutlineEditor } from '@/components/outline/outline-editor';
 import { Field } from '@/components/patterns/field';
+import { Notice } from '@/components/patterns/notice';
+import { Button } from '@/components/ui/button';
+import { Choices } from '@/components/ui/choices';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
+
+const WAYS = [
+  { value: 'list', label: 'List points' },
+  { value: 'draw', label: 'Draw' },
+];
 
 function PointList(): ReactNode {
   const sheet = useWorksheet(calculatorModel);
@@ -24,8 +41,40 @@ function PointList(): ReactNode {
   );
 }
 
+function Drawing(): ReactNode {
+  const sheet = useWorksheet(calculatorModel);
+  const contours = useWatch(sheet, ({ inputs }) => customContours(inputs));
+  const unit = useWatch(sheet, ({ inputs }) => inputs.unit);
+  // Drawing would replace the list, so one that cannot be read is mended first.
+  if (typeof contours === 'string')
+    return <Notice tone="error" text={`${contours}. Correct the list to draw on it.`} />;
+  return (
+    <OutlineEditor
+      contours={contours}
+      unit={unit}
+      onChange={(drawn) => sheet.update((inputs) => setContours(inputs, drawn))}
+    />
+  );
+}
+
+function ListOrDrawing(): ReactNode {
+  const sheet = useWorksheet(calculatorModel);
+  const [way, setWay] = useState(sheet.getState().inputs.outline ? 'draw' : 'list');
+  const misshapen = useWatch(
+    sheet,
+    ({ inputs, outcome }) => POINTS_FIELD in outcome.problems && typeof customContours(inputs) !== 'string',
+  );
+  return (
+    <>
+      <Choices label="Outline" options={WAYS} value={way} onChange={setWay} />
+      {way === 'list' ? <PointList /> : <Drawing />}
+      {way === 'list' && misshapen && <Button label="Show the place" variant="ghost" onPress={() => setWay('draw')} />}
+    </>
+  );
+}
+
 /** What a drawn shape has in place of sizes. */
 export function CustomOutline(): ReactNode {
   const drawn = useWatch(useWorksheet(calculatorModel), ({ inputs }) => SHAPES[inputs.shape].drawn);
-  return drawn ? <PointList /> : null;
+  return drawn ? <ListOrDrawing /> : null;
 }
