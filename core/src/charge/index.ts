@@ -1,1 +1,16 @@
-export {};
+export {
+  addMetal,
+  chargeField,
+  chooseTarget,
+  metalOfAlloy,
+  MOST_CHARGE_METALS,
+  newerAlloys,
+  pureMetal,
+  removeMetal,
+  startCorrection,
+  type ChargeInputs,
+  type ChargeMetal,
+} from './inputs';
+export { percentsText } from './melt';
+export { chargeModel } from './model';
+export { bathFieldElements, burnOffElements, remainderElement } from './read-charge';

@@ -1,1 +1,4 @@
-export {};
+export { startOrder, type OrderInputs } from './inputs';
+export type { ToolLink } from './link';
+export { orderModel } from './model';
+export type { QuantityEntries } from './quantity';

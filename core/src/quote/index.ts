@@ -1,1 +1,3 @@
-export {};
+export { startQuote, type QuoteInputs, type QuoteSource } from './inputs';
+export { quoteModel } from './model';
+export { currencyOf } from './money';

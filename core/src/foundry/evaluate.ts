@@ -1,0 +1,51 @@
+import { given } from '../extrusion/worked';
+import { EntryReader, floorCount, formatAmount, formatCount, isAbove } from '../numbers';
+import type { Outcome } from '../tools';
+import { balanceFigures, chargeForMoulds, fullCharge, mouldsFilled, mouldWeight, yieldOfLosses } from './heat-figures';
+import type { FoundryInputs } from './inputs';
+import { balanceMetal, type MetalBalance } from './losses';
+import { readSetup, type FoundrySetup } from './read-setup';
+
+export interface FoundryOutcome extends Outcome {
+  setup: FoundrySetup;
+  mouldKg?: number;
+  chargeKg?: number;
+  balance?: MetalBalance;
+}
+
+function capacityWarnings(capacityKg: number, moulds: number, mouldKg: number): string[] {
+  if (!isAbove(moulds * mouldKg, capacityKg)) return [];
+  const fit = floorCount(capacityKg / mouldKg);
+  const need = moulds === 1 ? 'One mould needs' : `${formatCount(moulds)} moulds need`;
+  const advice =
+    fit === 0 ? 'None fits: use a smaller mould' : `Only ${formatCount(fit)} ${fit === 1 ? 'fits' : 'fit'}`;
+  return [
+    `${need} ${formatAmount(moulds * mouldKg)} kg, more than the capacity of ${formatAmount(capacityKg)} kg. ${advice}.`,
+  ];
+}
+
+export function evaluateFoundry(inputs: FoundryInputs): FoundryOutcome {
+  const reader = new EntryReader(inputs);
+  const setup = readSetup(reader);
+  const { capacityKg, moulds, losses } = setup;
+
+  const mould = given(mouldWeight, setup.mouldDiaMm, setup.mouldLenMm, setup.density);
+  const charge = reader.isEmpty('moulds')
+    ? given(fullCharge, capacityKg)
+    : given(chargeForMoulds, capacityKg, moulds, mould?.value);
+  const balance = given(balanceMetal, charge?.value, losses, inputs.recoverable);
+  const filled = given(mouldsFilled, charge?.value, losses, mould?.value);
+
+  return {
+    setup,
+    mouldKg: mould?.value,
+    chargeKg: charge?.value,
+    balance,
+    problems: reader.problems,
+    needed: reader.needed,
+    warnings: given(capacityWarnings, capacityKg, moulds ?? 1, mould?.value) ?? [],
+    figures: [given(yieldOfLosses, losses), charge, mould, filled, given(balanceFigures, balance)].flatMap(
+      (some) => some ?? [],
+    ),
+  };
+}

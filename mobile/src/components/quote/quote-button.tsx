@@ -1,0 +1,22 @@
+import { quoteModel, startQuote, type QuoteSource } from '@billetwise/core';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { use, type ReactNode } from 'react';
+import { linkToDraft } from '@/components/order/links';
+import { Button } from '@/components/ui/button';
+import { useHasTool } from '@/hooks/use-tools';
+import { LenderContext, useWorksheet } from '@/hooks/use-worksheet';
+import { useDrafts } from '@/providers/drafts';
+
+/** Prices the work on this screen. `getSource` is read at the press, so that typing does not redraw the button. */
+export function QuoteButton({ getSource }: { getSource: () => QuoteSource }): ReactNode {
+  const drafts = useDrafts();
+  const { model } = useWorksheet();
+  if (!useHasTool('Quote') || use(LenderContext)) return null;
+
+  function quote(): void {
+    const source = { ...getSource(), saved: linkToDraft(drafts, model).saved };
+    drafts.open(quoteModel, startQuote(drafts.of(quoteModel).getState().inputs, source));
+  }
+
+  return <Button label="Make a quote" icon={ReceiptText} onPress={quote} />;
+}
