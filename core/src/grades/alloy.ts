@@ -12,7 +12,8 @@ export type ConfirmableField = NonNullable<Grade['unconfirmed']>[number];
 
 export function alloyOfMaterial(material: MaterialFields & { id: string }): Alloy {
   const given = Object.entries(material).filter(([key, value]) => value !== null && key in gradeSchema.shape);
-  return { ...(Object.fromEntries(given) as Alloy), own: true };
+  const { id, designation, density } = material;
+  return { ...Object.fromEntries(given), id, designation, density, own: true };
 }
 
 export function alloyRef({ id, own }: Alloy): MaterialRef {

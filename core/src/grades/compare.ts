@@ -1,58 +1,73 @@
-import { isUnconfirmed, type Alloy } from './alloy';
-import { limitText, statedLimits } from './limits';
+import type { Alloy } from './alloy';
+import { limitText } from './limits';
 import { alloyProperties } from './properties';
 
 export const MOST_COMPARED = 3;
 
+interface ComparedCell {
+  text: string;
+  remark: string;
+}
+
 export interface ComparedRow {
   label: string;
   /** One for each alloy. */
-  cells: { text: string; unconfirmed: boolean }[];
+  cells: ComparedCell[];
   differs: boolean;
 }
 
-function comparedRow(label: string, cells: ComparedRow['cells']): ComparedRow {
-  return { label, cells, differs: cells.some(({ text }) => text !== cells[0].text) };
+const NO_LIMIT: ComparedCell = { text: '–', remark: '' };
+
+function naming(words: string, elements: string[] = []): string {
+  return elements.length > 0 ? `${words} ${elements.join(', ')}` : '';
 }
 
-/** An alloy's limits by row. "Cu+Ag" goes in the row of Cu, so that it stands beside another grade's Cu. */
-function limitsByRow(alloy: Alloy): Map<string, string> {
-  const rows = new Map<string, string>();
-  for (const limit of statedLimits(alloy)) {
-    const [own, ...partners] = limit.kind === 'element' || limit.kind === 'remainder' ? limit.elements : [limit.label];
-    const excluded = limit.kind === 'others' ? (alloy.othersExclude ?? []) : [];
-    const lines = [
-      rows.get(own),
-      limitText(limit),
-      partners.length > 0 && `with ${partners.join(', ')}`,
-      excluded.length > 0 && `without ${excluded.join(', ')}`,
-    ];
-    rows.set(own, lines.filter(Boolean).join('\n'));
+/** "Cu + Ag" goes in the row of Cu, so that it stands beside another grade's Cu. */
+function limitCells({ composition = [], sumLimits = [], othersMax, othersExclude }: Alloy): Map<string, ComparedCell> {
+  const cells = new Map<string, ComparedCell>();
+  for (const row of composition) {
+    const text = limitText({ ...row, kind: row.isRemainder ? 'remainder' : 'element' });
+    cells.set(row.element, {
+      text,
+      remark: `${naming('with', row.includes)} ${naming('min with', row.minIncludes)}`.trim(),
+    });
   }
-  return rows;
+  for (const limit of sumLimits) {
+    cells.set([...limit.elements].sort().join('+'), { text: limitText({ ...limit, kind: 'sum' }), remark: '' });
+  }
+  if (othersMax !== undefined) {
+    cells.set('Others', {
+      text: limitText({ kind: 'others', max: othersMax }),
+      remark: naming('without', othersExclude),
+    });
+  }
+  return cells;
+}
+
+function propertyCells(alloy: Alloy): Map<string, ComparedCell> {
+  return new Map(
+    alloyProperties(alloy).map(({ label, text, unconfirmed }) => [
+      label,
+      { text, remark: unconfirmed ? 'not confirmed' : '' },
+    ]),
+  );
+}
+
+function sideBySide(columns: Map<string, ComparedCell>[]): ComparedRow[] {
+  return [...new Set(columns.flatMap((column) => [...column.keys()]))].map((label) => {
+    const cells = columns.map((column) => column.get(label) ?? NO_LIMIT);
+    return {
+      label,
+      cells,
+      differs: cells.some(({ text, remark }) => text !== cells[0].text || remark !== cells[0].remark),
+    };
+  });
 }
 
 export function compareAlloys(alloys: readonly Alloy[]): { limits: ComparedRow[]; properties: ComparedRow[] } {
-  const columns = alloys.map(limitsByRow);
-  const labels = [...new Set(columns.flatMap((column) => [...column.keys()]))];
-  const place = (label: string): number => (label === 'Others' ? 2 : Number(label.includes('+')));
-  const limits = labels
-    .sort((a, b) => place(a) - place(b))
-    .map((label) =>
-      comparedRow(
-        label,
-        alloys.map((alloy, index) => ({
-          text: columns[index].get(label) ?? '–',
-          unconfirmed: isUnconfirmed(alloy, 'composition'),
-        })),
-      ),
-    );
-  const sheets = alloys.map(alloyProperties);
-  const properties = (sheets[0] ?? []).map(({ label }, row) =>
-    comparedRow(
-      label,
-      sheets.map((sheet) => sheet[row]),
-    ),
-  );
-  return { limits, properties };
+  const place = ({ label }: ComparedRow): number => (label === 'Others' ? 2 : Number(label.includes('+')));
+  return {
+    limits: sideBySide(alloys.map(limitCells)).sort((a, b) => place(a) - place(b)),
+    properties: sideBySide(alloys.map(propertyCells)),
+  };
 }

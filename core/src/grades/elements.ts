@@ -52,3 +52,12 @@ export function findElement(word: string): string | undefined {
 export function elementName(symbol: string): string | undefined {
   return NAMES[symbol]?.[0];
 }
+
+/** The symbols that start with the text, or whose names do. An exact symbol comes first. */
+export function searchElements(text: string): string[] {
+  const start = text.trim().toLowerCase();
+  const starting = ELEMENT_SYMBOLS.filter((symbol) =>
+    [symbol, ...(NAMES[symbol] ?? [])].some((word) => word.toLowerCase().startsWith(start)),
+  );
+  return [...new Set([findElement(text) ?? [], starting].flat())];
+}

@@ -86,15 +86,17 @@ const compositionSchema = z
     if (isAbove(least, 100)) context.addIssue({ code: 'custom', message: 'The minimums add up to more than 100 %' });
   });
 
-const sumLimitSchema = z
-  .strictObject({ elements: symbols.min(2), min: percent.optional(), max: percent.optional() })
-  .superRefine(inOrder)
-  .refine(({ min, max }) => min !== undefined || max !== undefined, {
-    path: ['max'],
-    error: 'Give a minimum or a maximum',
-  });
+function span(end: z.ZodNumber): z.ZodObject<Record<'min' | 'max', z.ZodOptional<z.ZodNumber>>, z.core.$strict> {
+  return z
+    .strictObject({ min: end.optional(), max: end.optional() })
+    .superRefine(inOrder)
+    .refine(({ min, max }) => min !== undefined || max !== undefined, {
+      path: ['max'],
+      error: 'Give a minimum or a maximum',
+    });
+}
 
-const strength = z.number().positive().max(STRONGEST_MPA);
+const sumLimitSchema = span(percent).safeExtend({ elements: symbols.min(2, 'A sum needs at least two elements') });
 
 const fields = {
   standard: z.enum(STANDARDS),
@@ -111,9 +113,9 @@ const fields = {
   equivalents: z.array(z.strictObject({ standard: z.enum(STANDARDS), designation: words(60) })).max(30),
   liquidusC: celsius,
   hardness: words(120),
-  tensileMPa: z.strictObject({ min: strength, max: strength }).superRefine(inOrder),
+  tensileMPa: span(z.number().positive().max(STRONGEST_MPA)),
   extrusionTempC: celsius,
-  annealTempC: z.strictObject({ min: celsius, max: celsius }).superRefine(inOrder),
+  annealTempC: span(celsius),
   note: words(500),
   caution: words(500),
   unconfirmed: z

@@ -9,10 +9,11 @@ export interface AlloyProperty {
   unconfirmed: boolean;
 }
 
-function withUnit(value: number | { min: number; max: number } | undefined, unit: string): string | undefined {
+function withUnit(value: number | { min?: number; max?: number } | undefined, unit: string): string | undefined {
   if (value === undefined) return undefined;
-  const ends = typeof value === 'number' ? [value] : [...new Set([value.min, value.max])];
-  return `${ends.map((end) => formatPlain(end)).join('–')} ${unit}`;
+  const { min, max } = typeof value === 'number' ? { min: value, max: value } : value;
+  const ends = [...new Set([min, max])].flatMap((end) => (end === undefined ? [] : formatPlain(end)));
+  return `${max === undefined ? '≥ ' : min === undefined ? '≤ ' : ''}${ends.join('–')} ${unit}`;
 }
 
 export function alloyProperties(alloy: Alloy): AlloyProperty[] {

@@ -1,0 +1,92 @@
+import {
+  finderResults,
+  searchByAlloy,
+  withTarget,
+  type Alloy,
+  type FinderInputs,
+  type GradeCheck,
+} from '@billetwise/core';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { Columns } from '@/components/patterns/columns';
+import { SearchBox } from '@/components/patterns/search-box';
+import { Sheet } from '@/components/patterns/sheet';
+import { Button } from '@/components/ui/button';
+import { Panel } from '@/components/ui/panel';
+import { useWatch } from '@/hooks/use-worksheet';
+import { push } from '@/lib/navigation';
+import { CheckDetail } from './check-detail';
+import { CheckList } from './check-list';
+import { useFinder } from './use-finder';
+
+const Search = memo(SearchBox);
+
+function CheckSheet({ check, onClose }: { check: GradeCheck; onClose: () => void }): ReactNode {
+  const { edit } = useFinder();
+  const closing = (act: () => void) => (): void => {
+    onClose();
+    act();
+  };
+  return (
+    <Sheet open title={check.alloy.designation} onClose={onClose}>
+      <Columns>
+        <Button label="Open grade" onPress={closing(() => push('GradeDetail', { id: check.alloy.id }))} />
+        <Button
+          label="Pin as target"
+          icon={Pin}
+          onPress={closing(() => edit((inputs) => withTarget(inputs, check.alloy)))}
+        />
+      </Columns>
+      <CheckDetail check={check} />
+    </Sheet>
+  );
+}
+
+const Results = memo(function Results({ inputs }: { inputs: FinderInputs }): ReactNode {
+  const { alloys, edit } = useFinder();
+  const [query, setQuery] = useState('');
+  const [opened, setOpened] = useState<Alloy>();
+  const { matches, target } = finderResults(inputs, alloys);
+
+  const matching = (checks: GradeCheck[]): readonly GradeCheck[] => searchByAlloy(checks, query, ({ alloy }) => alloy);
+  const unpin = (): void => edit((before) => withTarget(before, undefined));
+  const detail = opened && matches && [...matches.met, ...matches.failed].find(({ alloy }) => alloy.id === opened.id);
+  const noMatch = query.trim() && 'None of them matches your search.';
+  return (
+    <>
+      {target && (
+        <Panel
+          title={`Target: ${target.alloy.designation}`}
+          action={<Button label="Unpin" variant="ghost" icon={PinOff} className="-my-1.5 -mr-2" onPress={unpin} />}
+        >
+          <CheckDetail correctable check={target} />
+        </Panel>
+      )}
+      {matches && alloys.length > 0 && (
+        <>
+          <Search label="Search results" value={query} onChangeText={setQuery} />
+          <CheckList
+            title="Grades met"
+            checks={matching(matches.met)}
+            whenEmpty={noMatch || 'None. The nearest grades come first below.'}
+            onOpen={setOpened}
+          />
+          <CheckList
+            title="Grades not met"
+            checks={matching(matches.failed)}
+            whenEmpty={noMatch || 'None.'}
+            onOpen={setOpened}
+          />
+        </>
+      )}
+      {detail && <CheckSheet check={detail} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+});
+
+/** The lists follow a keystroke once the field and the verdict are drawn. */
+export function FinderResults(): ReactNode {
+  const inputs = useWatch(useFinder().sheet, (state) => state.inputs);
+  return <Results inputs={useDeferredValue(inputs)} />;
+}

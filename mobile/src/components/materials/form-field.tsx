@@ -1,0 +1,50 @@
+import type { MaterialForm } from '@billetwise/core';
+import type { ReactNode } from 'react';
+import { useController, type FieldPathByValue } from 'react-hook-form';
+import { View } from 'react-native';
+import { Field, type FieldProps } from '@/components/patterns/field';
+import { NumberField } from '@/components/patterns/number-field';
+import { Choices } from '@/components/ui/choices';
+import { Text } from '@/components/ui/text';
+
+type TextPath = FieldPathByValue<MaterialForm, string>;
+
+/** A field of the material form. One with a unit takes a number. */
+export function FormField({ name, ...props }: FieldProps & { name: TextPath }): ReactNode {
+  const { field, fieldState } = useController<MaterialForm, TextPath>({ name });
+  const Box = props.unit ? NumberField : Field;
+  return (
+    <Box
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={firstMessage(fieldState.error)}
+      {...props}
+    />
+  );
+}
+
+/** A list typed in one field has its errors under each item. */
+export function firstMessage(error: unknown): string | undefined {
+  if (typeof error !== 'object' || !error) return undefined;
+  return 'message' in error ? String(error.message) : Object.values(error).map(firstMessage).find(Boolean);
+}
+
+interface ChoiceProps {
+  name: TextPath;
+  label: string;
+  options: readonly { value: string; label: string }[];
+}
+
+export function FormChoice({ name, label, options }: ChoiceProps): ReactNode {
+  const { field } = useController<MaterialForm, TextPath>({ name });
+  return (
+    <View className="gap-1">
+      <Text aria-hidden variant="label">
+        {label}
+      </Text>
+      <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
+    </View>
+  );
+}
