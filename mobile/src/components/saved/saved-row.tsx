@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
 import { Row } from '@/components/patterns/row';
+import { SectionThumbnail } from '@/components/section/section-thumbnail';
 import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -40,7 +41,11 @@ export function SavedRow({ calculation, actions }: Props): ReactNode {
 
   const thumbnail = (
     <View className="h-12 w-12 items-center justify-center rounded-control border border-hairline bg-panel">
-      <Icon icon={tool?.icon ?? FileQuestionMark} tone={tool?.group?.tone ?? 'quiet'} size={24} />
+      {summary?.picture ? (
+        <SectionThumbnail picture={summary.picture} size={36} />
+      ) : (
+        <Icon icon={tool?.icon ?? FileQuestionMark} tone={tool?.group?.tone ?? 'quiet'} size={24} />
+      )}
     </View>
   );
 

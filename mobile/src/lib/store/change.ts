@@ -21,6 +21,8 @@ const bodySchema = z.object({
   opened: z.string().optional(),
   /** The id that it takes if it has to become a copy. */
   copyId: z.string().optional(),
+  /** The id of the copy that it has become, while the record's later changes are being pointed there. */
+  becameId: z.string().optional(),
   /** Why the server refused it for good. */
   refusal: z.string().optional(),
 });

@@ -1,6 +1,6 @@
 import { refusedWith, type ApiFailure, type ApiResult } from '../api/client';
 import { recordMadeBy, type Change } from './change';
-import { copyName, fingerprint, type Fields } from './lists';
+import { conflictCopyOf, fingerprint, type Fields } from './lists';
 import { serverRecordSchema, type RemoteStore, type ServerRecord, type Written } from './remote';
 
 /** Past this, a record that another phone keeps starring waits for the next run. */
@@ -55,8 +55,9 @@ export async function deliver(
   if (!change.content) return { ok: true, theirs };
 
   // The copy keeps the change's key: if its answer is lost, the repeat of the change is answered with the copy.
-  const copy: Change = { ...change, action: 'create', name: copyName(change.name, 'conflict copy') };
-  answer = await send(remote, { ...copy, id: change.copyId ?? newId() });
-  if (refusedWith(answer, 409)) answer = await send(remote, { ...copy, id: newId() });
+  const { list, key, copyId = newId() } = change;
+  const copy = conflictCopyOf(list, recordMadeBy(change));
+  answer = await remote.create({ list, key, id: copyId }, copy);
+  if (refusedWith(answer, 409)) answer = await remote.create({ list, key, id: newId() }, copy);
   return answer.ok ? { ok: true, written: answer.data, theirs } : answer;
 }

@@ -2,20 +2,11 @@ import { LIMITS } from '@billetwise/core';
 import type { NewChange } from './change';
 import { checkFields } from './check-fields';
 import { ListView, type SavedStamp } from './list-view';
-import { contentOf, fingerprint, labelsOf, LISTS, nameOf, type Fields, type ListName } from './lists';
-import type { LocalCopy } from './local-copy';
+import { conflictCopyOf, contentOf, fingerprint, labelsOf, LISTS, type Fields, type ListName } from './lists';
+import { NEWS } from './news';
+import { asOpened, type Opened, type SaveResult } from './opened';
+import type { SyncParts } from './send-queue';
 import { NAMES } from './stored-format';
-
-/** A record as the user opened it. It is plain JSON, so a draft can keep it across restarts. */
-export interface Opened {
-  id: string;
-  name: string;
-  fingerprint: string;
-  /** Where to find the user's version if an earlier save with this token had to become a copy. */
-  copyId?: string;
-}
-
-export type SaveResult = { ok: true; opened: Opened } | { ok: false; message: string };
 
 const STORAGE_FULL = 'This phone’s storage is full. Free some space or delete saved work, then try again.';
 
@@ -30,14 +21,13 @@ export class ListStore<F extends Fields> {
 
   constructor(
     private readonly list: ListName,
-    private readonly local: LocalCopy,
-    private readonly newId: () => string,
+    private readonly parts: Omit<SyncParts, 'remote'>,
     private readonly onQueued: () => void,
   ) {
-    this.view = new ListView(local.held, list);
+    this.view = new ListView(parts.local.held, list);
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => this.local.subscribe(listener);
+  readonly subscribe = (listener: () => void): (() => void) => this.parts.local.subscribe(listener);
 
   /** Newest first. The same array until something changes. */
   readonly all = (): readonly (F & SavedStamp)[] => this.view.all() as readonly (F & SavedStamp)[];
@@ -48,7 +38,8 @@ export class ListStore<F extends Fields> {
 
   open(id: string): Opened | undefined {
     const item = this.view.get(id);
-    return item && this.tokenFor(id, item);
+    const copyId = this.parts.local.held.queue.of({ list: this.list, id }).find((change) => change.copyId)?.copyId;
+    return item && { ...asOpened(this.list, id, item), copyId };
   }
 
   create(given: F): Promise<SaveResult> {
@@ -58,14 +49,7 @@ export class ListStore<F extends Fields> {
       if (this.all().length >= LIMITS[list]) {
         return { ok: false, message: `An account holds at most ${LIMITS[list]} ${list}. Delete some to save more.` };
       }
-      const { fields } = checked;
-      const opened = this.tokenFor(this.newId(), fields);
-      await this.enqueue(opened, {
-        action: 'create',
-        labels: labelsOf(list, fields),
-        content: contentOf(list, fields),
-      });
-      return { ok: true, opened };
+      return { ok: true, opened: await this.add(checked.fields) };
     });
   }
 
@@ -83,15 +67,19 @@ export class ListStore<F extends Fields> {
       const checked = checkFields(list, { ...before, ...typed, ...labelsOf(list, changes, this.view.get(opened.id)) });
       if (!checked.ok) return checked;
       const labels = labelsOf(list, checked.fields, before);
-      const saved = this.tokenFor(target.id, checked.fields);
+      const saved = asOpened(list, target.id, checked.fields);
+      const present = shown && fingerprint(list, shown);
 
-      const unedited =
-        saved.fingerprint === opened.fingerprint && shown && fingerprint(list, shown) === saved.fingerprint;
-      if (labelsOnly || unedited) {
+      if (present === saved.fingerprint) {
         if (Object.keys(labels).length > 0) await this.enqueue(saved, { action: 'update', labels });
-        return { ok: true, opened: { ...target, name: saved.name } };
+        return { ok: true, opened: labelsOnly ? { ...target, name: saved.name } : { ...target, ...saved } };
       }
-      const copyId = target.copyId ?? this.newId();
+      if (shown && present !== opened.fingerprint) {
+        const copy = await this.add(conflictCopyOf(list, checked.fields));
+        this.parts.tell(NEWS.copied(saved.name, copy.name));
+        return { ok: true, opened: copy };
+      }
+      const copyId = target.copyId ?? this.parts.newId();
       const content = contentOf(list, checked.fields);
       await this.enqueue(saved, { action: 'update', labels, content, opened: opened.fingerprint, copyId });
       return { ok: true, opened: { ...saved, copyId } };
@@ -104,31 +92,35 @@ export class ListStore<F extends Fields> {
       const enqueue = (): Promise<void> => this.enqueue(target, { action: 'delete', opened: opened.fingerprint });
       await enqueue().catch(async () => {
         // Deleting is the way out of full storage, so the record gives up its room. With no cursor it can be refetched.
-        await this.local.erase([NAMES.cursor(list)]);
-        await this.local.erase([NAMES.record(list, target.id)]);
+        await this.parts.local.erase([NAMES.cursor(list)]);
+        await this.parts.local.erase([NAMES.record(list, target.id)]);
         await enqueue();
       });
       return { ok: true, opened: target };
     });
   }
 
-  private tokenFor(id: string, fields: Fields): Opened {
-    return { id, name: nameOf(this.list, fields), fingerprint: fingerprint(this.list, fields) };
+  private async add(fields: Fields): Promise<Opened> {
+    const { list } = this;
+    const opened = asOpened(list, this.parts.newId(), fields);
+    await this.enqueue(opened, { action: 'create', labels: labelsOf(list, fields), content: contentOf(list, fields) });
+    return opened;
   }
 
   private follow(opened: Opened): Opened {
     const { copyId, ...rest } = opened;
-    return copyId && this.view.get(copyId) ? { ...rest, id: copyId } : opened;
+    const copy = copyId && this.view.get(copyId);
+    return copy && fingerprint(this.list, copy) === opened.fingerprint ? { ...rest, id: copyId } : opened;
   }
 
   private save(step: (list: ListName) => Promise<SaveResult>): Promise<SaveResult> {
-    return this.local.alone(() => step(this.list)).catch(() => ({ ok: false, message: STORAGE_FULL }));
+    return this.parts.local.alone(() => step(this.list)).catch(() => ({ ok: false, message: STORAGE_FULL }));
   }
 
   private async enqueue({ id, name }: Opened, what: Omit<NewChange, 'list' | 'id' | 'name' | 'at'>): Promise<void> {
-    const order = this.local.held.queue.takePlace('back');
+    const order = this.parts.local.held.queue.takePlace('back');
     const at = new Date().toISOString();
-    await this.local.writeChanges([{ key: this.newId(), order, list: this.list, id, name, at, ...what }]);
+    await this.parts.local.writeChanges([{ key: this.parts.newId(), order, list: this.list, id, name, at, ...what }]);
     this.onQueued();
   }
 }

@@ -55,3 +55,7 @@ export function copyName(name: string, remark: string): string {
       .trimEnd() + ending
   );
 }
+
+export function conflictCopyOf(list: ListName, fields: Fields): Fields {
+  return { ...fields, [LISTS[list].nameField]: copyName(nameOf(list, fields), 'conflict copy') };
+}

@@ -9,11 +9,12 @@ import { userKey } from './keys';
 import { ListStore } from './list-store';
 import { LIST_NAMES } from './lists';
 import { LocalCopy } from './local-copy';
+import { NEWS, type SyncNews } from './news';
 import type { RemoteStore } from './remote';
-import { sendQueue, type SyncNews, type SyncParts } from './send-queue';
+import { sendQueue, type SyncParts } from './send-queue';
 import { eraseUser, type KeyValueStorage, type Pair } from './storage';
-import { encode, NAMES } from './stored-format';
 import { SyncLoop } from './sync-loop';
+import { tidyUp } from './tidy-up';
 
 interface StoreOptions {
   storage: KeyValueStorage;
@@ -63,8 +64,8 @@ export class RecordStore {
     const { storage, remote, newId, user, tell = () => undefined } = options;
     const local = (this.local = new LocalCopy(storage, user.id));
     this.parts = { local, remote, newId, tell };
-    this.calculations = new ListStore('calculations', local, newId, () => this.loop.nudge());
-    this.materials = new ListStore('materials', local, newId, () => this.loop.nudge());
+    this.calculations = new ListStore('calculations', this.parts, () => this.loop.nudge());
+    this.materials = new ListStore('materials', this.parts, () => this.loop.nudge());
     this.unwatch = storage.tabs?.watch((keys) => void local.alone(() => local.load(keys)));
     local.subscribe(() => {
       const { queue, cursors, unreadable } = local.held;
@@ -77,11 +78,8 @@ export class RecordStore {
   async load(): Promise<void> {
     const { storage, user } = this.options;
     await this.local.alone(() => this.local.load());
-    const { phone, queue, unreadable } = this.local.held;
-    this.overdue = queue.size > 0;
-    // The server has a good copy of a damaged record, which a fetch from the start brings back.
-    await this.local.erase(unreadable.flatMap(({ slot }) => (slot.kind === 'record' ? NAMES.cursor(slot.list) : [])));
-    if (phone !== user.phone) await this.local.write([[NAMES.phone, encode(user.phone)]]).catch(() => undefined);
+    await tidyUp(this.local, user.phone).catch(() => undefined);
+    this.overdue = this.local.held.queue.size > 0;
     this.status.setState({ earlierAccounts: await findEarlierAccounts(storage, user.id, user.phone) });
   }
 
@@ -132,7 +130,7 @@ export class RecordStore {
     // The remote returns its failures, so only storage throws.
     const trouble = await (storage.tabs?.inTurn(userKey(user.id, 'sync'), steps) ?? steps()).catch(() => NO_ROOM);
     const { size, refused } = this.local.held.queue;
-    if (this.overdue && size === 0) this.parts.tell({ tone: 'success', text: 'All changes synced' });
+    if (this.overdue && size === 0) this.parts.tell(NEWS.synced());
     this.overdue = size > refused.length && (this.overdue || trouble !== undefined);
     this.status.setState({ running: false, trouble });
     return { retry: trouble !== undefined && trouble !== NO_ROOM };

@@ -3,14 +3,9 @@ import type { Change } from './change';
 import { deliver, type Delivered } from './deliver';
 import { nameOf } from './lists';
 import type { LocalCopy } from './local-copy';
+import { NEWS, type SyncNews } from './news';
 import type { RemoteStore } from './remote';
 import { NAMES } from './stored-format';
-
-/** A result of syncing that the user should hear of. */
-export interface SyncNews {
-  tone: 'success' | 'warning' | 'error';
-  text: string;
-}
 
 export interface SyncParts {
   local: LocalCopy;
@@ -19,24 +14,27 @@ export interface SyncParts {
   tell: (news: SyncNews) => void;
 }
 
+/** Points a record's changes at its copy. The mark lets a restart finish this before the user sees two rows of it. */
+export async function followCopy(local: LocalCopy, change: Change, id: string): Promise<void> {
+  // Only the mark takes more room, and full storage must not stop the queue.
+  await local.writeChanges([{ ...change, becameId: id }]).catch(() => undefined);
+  const later = local.held.queue.of(change).filter(({ key }) => key !== change.key);
+  await local.writeChanges(later.map((other) => ({ ...other, id })));
+  await local.writeChanges([{ ...change, id, becameId: undefined }]);
+}
+
 /** The change leaves the queue last, so a restart at any point sends it again and repeats these steps. */
 async function settle({ local, tell }: SyncParts, change: Change, { written, theirs }: Delivered): Promise<void> {
   const { list, action, name } = change;
   const record = written && 'updatedAt' in written ? written : undefined;
   const id = written?.id ?? change.id;
+  if (id !== change.id) await followCopy(local, change, id);
   await local.keepRecords(list, [record ?? [], theirs ?? []].flat());
   if (written ? !record : action === 'delete' && !theirs) await local.erase([NAMES.record(list, id)]);
-  if (id !== change.id) {
-    const later = local.held.queue.of(change).filter(({ key }) => key !== change.key);
-    await local.writeChanges(later.map((other) => ({ ...other, id })));
-  }
   await local.erase([NAMES.change(change.key)]);
 
-  if (record && id !== change.id) {
-    tell({ tone: 'warning', text: `“${name}” was changed elsewhere. Yours is saved as “${nameOf(list, record)}”.` });
-  } else if (action === 'delete' && theirs) {
-    tell({ tone: 'warning', text: `“${name}” was not deleted, because it has been edited elsewhere.` });
-  }
+  if (record && id !== change.id) tell(NEWS.copied(name, nameOf(list, record)));
+  if (action === 'delete' && theirs) tell(NEWS.notDeleted(name));
 }
 
 /** Sends the queue in order, and stops at the first failure that may pass. */
@@ -53,7 +51,7 @@ export async function sendQueue(parts: SyncParts): Promise<ApiFailure | undefine
       await local.alone(() => settle(parts, change, result));
     } else if (refusedWith(result, 400, 413, 422)) {
       await local.writeChanges([{ ...change, refusal: result.message }]);
-      tell({ tone: 'error', text: `“${change.name}” could not be synced. ${result.message}` });
+      tell(NEWS.refused(change.name, result.message));
     } else {
       return result;
     }
