@@ -3,9 +3,8 @@ import { queryOnce } from '../../dev/database';
 import { startDevServer } from '../../dev/dev-server';
 import { fixedReader } from '../../dev/fixed-reader';
 import { SmsStandIn } from '../../dev/sms-stand-in';
-import { dropDatabase, newDatabaseUrl } from './test-database';
-
-export const RUN_TYPESCRIPT = ['-r', '@swc-node/register'];
+import { dropDatabase, newDatabaseUrl, skipResendWait } from './test-database';
+import { RUN_TYPESCRIPT, TEST_SETTINGS } from './test-settings';
 
 export interface TestServerOptions {
   /** A browser build to serve beside the API. */
@@ -32,14 +31,11 @@ export async function startTestServer({
   const databaseUrl = newDatabaseUrl();
   const readers = { real: new ReaderProcess(RUN_TYPESCRIPT), fixed: fixedReader, none: undefined };
   const environment = {
+    ...TEST_SETTINGS,
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '5',
-    HOST: '127.0.0.1',
-    PORT: '0',
     LOG_LEVEL: 'error',
     CORS_ORIGINS: '*',
-    CODES_PER_ADDRESS_HOUR: '1000000',
-    CODES_PER_DAY: '1000000',
     WEB_DIR: webDir,
     ...(features && { FEATURES: features.join() }),
     ...settings,
@@ -54,8 +50,7 @@ export async function startTestServer({
     databaseUrl,
     app,
     sql: (text: string, values?: unknown[]) => queryOnce(databaseUrl, text, values),
-    /** Lets every number ask for another code at once. */
-    skipResendWait: () => queryOnce(databaseUrl, `UPDATE sent_codes SET sent_at = sent_at - interval '30 seconds'`),
+    skipResendWait: () => skipResendWait(databaseUrl),
     close: () => app.close().then(() => dropDatabase(databaseUrl)),
   };
 }

@@ -24,6 +24,9 @@ function checkTemplates({ SMS_URL, SMS_BODY = '', SMS_METHOD }: GatewaySettings)
   if (!/\{(phone|digits)\}/.test(templates) || !/\{(text|code)\}/.test(templates)) {
     throw new OperatorError('Between them, SMS_URL and SMS_BODY must hold {phone} or {digits}, and {text} or {code}.');
   }
+  if (new URL(SMS_URL).username) {
+    throw new OperatorError('SMS_URL cannot start with user:password@. Put an Authorization header in SMS_HEADERS.');
+  }
   if (SMS_BODY && SMS_METHOD === 'GET') throw new OperatorError('SMS_BODY cannot be sent with SMS_METHOD=GET.');
 }
 

@@ -6,7 +6,6 @@ export const LIMITS = {
   jsonDepth: 32,
   nameCodePoints: 60,
   typeLength: 30,
-  outlinePoints: 2000,
   calculations: 5000,
   materials: 1000,
   pendingAnalyses: 3,
