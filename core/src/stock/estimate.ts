@@ -1,5 +1,5 @@
 import type { ComponentResult } from '../api';
-import { fromMm, parseSizeEntry, setEntry, switchUnit, toMm } from '../numbers';
+import { formatSize, fromMm, parseSizeEntry, setEntry, switchUnit, toMm, type Unit } from '../numbers';
 import { SECTION_SIZE_FIELDS, SHAPES, type ShapeId } from '../sections';
 import { fillSizes } from '../tracing/fill-sizes';
 import type { PixelSize } from '../tracing/viewport';
@@ -27,6 +27,12 @@ export function partEnvelopeMm(inputs: ComponentInputs): Envelope | undefined {
     bore: bore && scaled(bore),
   };
   return { ...estimate, [known]: typed.value };
+}
+
+/** "16.8 mm by 30 mm long, with a bore of 6 mm". */
+export function envelopeText({ size, thickness, length, bore }: Envelope, unit: Unit): string {
+  const across = formatSize(size, unit) + (thickness ? ` by ${formatSize(thickness, unit)}` : '');
+  return `${across} by ${formatSize(length, unit)} long${bore ? `, with a bore of ${formatSize(bore, unit)}` : ''}`;
 }
 
 function fillStockSize(inputs: ComponentInputs): ComponentInputs {

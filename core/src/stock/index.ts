@@ -1,8 +1,10 @@
 export type { BarCut } from './bars';
+export { drawBarCut } from './draw-bar-cut';
 export {
   componentFromResult,
   componentToMeasure,
   componentToType,
+  envelopeText,
   setKnownSide,
   setKnownSize,
   setPartBox,

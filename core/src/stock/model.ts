@@ -12,7 +12,7 @@ import {
   type Envelope,
 } from './inputs';
 import { readBatch, type Batch } from './read-batch';
-import { CONVERSION_SLACK_MM } from './stock-sizes';
+import { PRINTED_SLACK_MM } from './stock-sizes';
 
 export interface ComponentOutcome extends Outcome, Batch {
   /** The part's own sizes in millimetres, where they came from an image. */
@@ -24,10 +24,10 @@ function stockWarnings({ shape, unit }: ComponentInputs, { section }: Batch, par
   if (!section || !part) return [];
   const warnings = SHAPES[shape].fields.flatMap(({ name }, i) => {
     const partMm = [part.size, part.thickness][i];
-    const tooSmall = partMm && isBelow(section.dims[name] + CONVERSION_SLACK_MM, partMm);
+    const tooSmall = partMm && isBelow(section.dims[name] + PRINTED_SLACK_MM, partMm);
     return tooSmall ? [`The stock is smaller than the part, which measures ${formatSize(partMm, unit)}.`] : [];
   });
-  if (part.bore && section.bore && isBelow(part.bore + CONVERSION_SLACK_MM, section.bore.innerMm)) {
+  if (part.bore && section.bore && isBelow(part.bore + PRINTED_SLACK_MM, section.bore.innerMm)) {
     warnings.push(`The stock's bore is larger than the part's, which measures ${formatSize(part.bore, unit)}.`);
   }
   return warnings;
@@ -35,7 +35,8 @@ function stockWarnings({ shape, unit }: ComponentInputs, { section }: Batch, par
 
 function evaluate(inputs: ComponentInputs): ComponentOutcome {
   const reader = new EntryReader(inputs);
-  if (inputs.measured?.known) reader.size('knownSize');
+  if (inputs.measured?.known)
+    reader.size('knownSize', { need: reader.isEmpty('partLength') ? LABELS.knownSize : undefined });
   const batch = readBatch(inputs, reader);
   const part = partEnvelopeMm(inputs);
   return {

@@ -17,12 +17,12 @@ const SERIES: Record<Unit, { upTo: number; step: number }[]> = {
   ],
 };
 
-/** An inch size that was rounded in millimetres, as 3/8 to 9.53, is still that size. */
-export const CONVERSION_SLACK_MM = 0.005;
+/** Drawings print 7/16 as .438, which is half a thousandth of an inch over, and still comes from 7/16 bar. */
+export const PRINTED_SLACK_MM = 0.015;
 
 /** The next common bar size at or above a part's size, in the metric or the inch series. */
 export function nextStockSizeMm(sizeMm: number, series: Unit): number {
-  const size = fromMm(series === 'inch' ? sizeMm - CONVERSION_SLACK_MM : sizeMm, series);
+  const size = fromMm(series === 'inch' ? sizeMm - PRINTED_SLACK_MM : sizeMm, series);
   const { step } = SERIES[series].find(({ upTo }) => !isAbove(size, upTo))!;
   return toMm(Math.max(1, ceilCount(size / step)) * step, series);
 }

@@ -1,9 +1,16 @@
 import * as z from 'zod';
 import type { DrawingResult } from '../api';
 import { calculatorInputsFromSection, type CalculatorInputs } from '../extrusion';
-import { distanceBetween, type Ring } from '../geometry';
+import { contoursArea, distanceBetween, type Ring } from '../geometry';
 import { setEntry, type Unit } from '../numbers';
-import { blankSectionEntries, readSection, sectionEntriesSchema, setContours, type Section } from '../sections';
+import {
+  blankSectionEntries,
+  readSection,
+  sectionEntriesSchema,
+  setContours,
+  type BoreKind,
+  type Section,
+} from '../sections';
 import { chooseMaterial, GENERIC_BRASS, materialChoiceSchema } from '../tools';
 import { fillSizes } from './fill-sizes';
 import { isPoseOf, layOver, withTrueArea } from './standard-shape';
@@ -29,6 +36,8 @@ export const drawingInputsSchema = sectionEntriesSchema.extend({
 });
 export type DrawingInputs = z.infer<typeof drawingInputsSchema>;
 
+/** The share of its area that a faceted outline may differ from the shape that it was drawn from. */
+const FACETS_COST = 0.01;
 const NO_POINTS: Ring = [];
 const NO_HOLES: Ring[] = [];
 
@@ -47,18 +56,18 @@ export function drawingToTrace(before: DrawingInputs, photoId: string, { height 
   return { ...drawingToType(before, photoId), shape: 'custom', unscaled: true, toImage: [1, 0, 0, -1, 0, height] };
 }
 
-/** The reader's standard shape, if its sizes make a section. A traced bore with few corners is not round. */
-function asFitted(traced: DrawingInputs, { fitted, holes }: DrawingResult): DrawingInputs | undefined {
-  if (!fitted) return undefined;
-  const { inner, wall, ...outer } = fitted.dims;
-  const bore = holes[0]?.length <= 6 ? 'same' : 'round';
-  const hole: Record<string, number> = wall && (bore === 'same' || !inner) ? { wall } : { inner };
-  const sizesMm = Object.entries({ ...outer, ...hole }).filter(([, sizeMm]) => sizeMm > 0);
-  const inputs = fillSizes<DrawingInputs>(
-    { ...traced, shape: fitted.shape, hollow: fitted.hollow, bore },
-    Object.fromEntries(sizesMm),
+/** The reader's standard shape, with whichever kind of bore gives it the area of the outline. */
+function asFitted(traced: DrawingInputs, result: DrawingResult): DrawingInputs | undefined {
+  if (!result.fitted) return undefined;
+  const { shape, hollow, dims } = result.fitted;
+  const withBore = (bore: BoreKind): DrawingInputs => {
+    const implied = dims.wall && (bore === 'same' || !dims.inner) ? 'inner' : 'wall';
+    const sizesMm = Object.entries(dims).filter(([name, sizeMm]) => sizeMm > 0 && name !== implied);
+    return fillSizes({ ...traced, shape, hollow, bore }, Object.fromEntries(sizesMm));
+  };
+  return [withBore('round'), withBore('same')].find(
+    (inputs) => Math.abs((readSection(inputs)?.areaMm2 ?? 0) / contoursArea(result) - 1) < FACETS_COST,
   );
-  return readSection(inputs) && inputs;
 }
 
 export function drawingFromResult(before: DrawingInputs, photoId: string, result: DrawingResult): DrawingInputs {
@@ -89,6 +98,7 @@ export function setTracing(inputs: DrawingInputs, tracing: Tracing): DrawingInpu
 
 /** An outline opens in the Calculator as a custom shape. A shape that was only typed stays what it is. */
 export function calculatorInputsFromDrawing(inputs: DrawingInputs): CalculatorInputs {
+  if (inputs.unscaled) return calculatorInputsFromSection({ ...inputs, outline: undefined, holes: undefined });
   const laid = inputs.shape === 'custom' ? undefined : tracingOf(inputs, readSection(inputs));
   return calculatorInputsFromSection(laid ? setContours(inputs, withTrueArea(laid)) : inputs);
 }

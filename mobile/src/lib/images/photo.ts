@@ -10,3 +10,7 @@ export interface Photo {
 export class PhotoRefusal extends Error {}
 
 export const NOT_AN_IMAGE = 'This file could not be opened as an image. Choose a JPEG or PNG.';
+
+export function refusalText(error: unknown): string {
+  return error instanceof PhotoRefusal ? error.message : NOT_AN_IMAGE;
+}

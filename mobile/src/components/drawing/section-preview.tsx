@@ -1,0 +1,11 @@
+import type { Entries, Outcome, SectionPicture } from '@billetwise/core';
+import type { ReactNode } from 'react';
+import { useAfterPaint } from '@/components/calculator/use-after-paint';
+import { SectionViews } from '@/components/section/section-views';
+import { useWorksheet } from '@/hooks/use-worksheet';
+
+/** The 3D bar and the dimensioned section, once there is one. */
+export function SectionPreview(): ReactNode {
+  const { outcome, focusedField } = useAfterPaint(useWorksheet<Entries, Outcome & { picture?: SectionPicture }>());
+  return outcome.picture && <SectionViews picture={outcome.picture} litField={focusedField} />;
+}
