@@ -20,20 +20,20 @@ const Reading = memo(function Reading({ id, first }: { id: string; first: boolea
   );
 });
 
-function Awaiting(): ReactNode {
+function Awaiting({ reason }: { reason?: string }): ReactNode {
   const missing = useWatch(useWorksheet(), ({ outcome }) => whatIsMissing(outcome));
   return (
     <View className="min-h-16.5 justify-center gap-1 px-4 py-2">
       <Text variant="label">No result yet</Text>
-      <Text numberOfLines={2}>{missing}</Text>
+      <Text numberOfLines={2}>{reason ?? missing}</Text>
     </View>
   );
 }
 
 /** The figures that stay in sight while the user types. The first that has a result is the headline. */
-export function Readout({ ids }: { ids: readonly string[] }): ReactNode {
+export function Readout({ ids, awaiting }: { ids: readonly string[]; awaiting?: string }): ReactNode {
   const shown = useShownIds(ids);
-  if (shown.length === 0) return <Awaiting />;
+  if (shown.length === 0) return <Awaiting reason={awaiting} />;
   return (
     <ScrollView
       horizontal
