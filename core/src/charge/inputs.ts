@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { checkGrade, type AlloyReading } from '../finder';
 import { alloyCopySchema, copyOfAlloy, elementName, gradeLimits, symbolSchema, type Alloy } from '../grades';
-import { entriesSchema, formatPlain, type Unit } from '../numbers';
+import { entriesSchema, formatPlain, roundTo, type Unit } from '../numbers';
 import { percentsText } from './melt';
 import { nominalPercents } from './nominal';
 
@@ -83,7 +83,7 @@ function bathEntries(alloy: Alloy, measured: AlloyReading): [string, string][] {
       kind === 'under' ? limit.elements[0] === element : limit.elements.includes(element),
     );
     const usual = kind === 'under' ? 0 : (min + max) / 2;
-    return [element, formatPlain(failure ? (failure.over ? max : min) : usual, 6)];
+    return [element, formatPlain(roundTo(failure ? (failure.over ? max : min) : usual, 6), 6)];
   });
 }
 

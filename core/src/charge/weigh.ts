@@ -1,6 +1,6 @@
 import { checkGrade, readingOfPercents, type GradeCheck, type LimitCheck } from '../finder';
 import { limitTable, type Chemistry } from '../grades';
-import { clamp, formatAmount, formatPlain, isAbove, isBelow, roundTo } from '../numbers';
+import { clamp, formatAmount, formatPlain, isAbove, roundTo } from '../numbers';
 import type { Aim } from './aims';
 import { blendProgramme, keptShares } from './blend';
 import { meltOf, type Blend, type Melt, type Percents, type Weights } from './melt';
@@ -26,7 +26,7 @@ function shownDecimals(kg: number): number {
 }
 
 function isFree(kg: number, { least, most }: Column): boolean {
-  return isAbove(kg, least) && isBelow(kg, most);
+  return isAbove(kg, least) && isAbove(most, kg);
 }
 
 function checkContents(percents: Percents, target: Chemistry): GradeCheck<Chemistry> {
@@ -68,7 +68,12 @@ function tryAmounts(blend: Blend, target: Chemistry, amounts: number[]): Trial {
 }
 
 /** Moves in each rule that rounding broke, by as much as rounding can move it. */
-function tighten(programme: Programme, aims: Aim[], amounts: number[], { failures, overfills }: Trial): Programme {
+function tighten(
+  programme: Programme,
+  aims: Aim[],
+  amounts: number[],
+  { charge, failures, overfills }: Trial,
+): Programme {
   const halfSteps = amounts.map((kg, place) =>
     isFree(kg, programme.columns[place]) ? 0.5 / 10 ** shownDecimals(kg) : 0,
   );
@@ -80,7 +85,7 @@ function tighten(programme: Programme, aims: Aim[], amounts: number[], { failure
     if (!broken) return rule;
     // The contents in a sum are each rounded before the finder adds them.
     const inSum = aim && aim.limit.elements.length > 1 ? Math.min(10 ** -CONTENT_DECIMALS, aim.percent / 100) : 0;
-    return { ...rule, most: rule.most - dot(rule.weights.map(Math.abs), halfSteps) - inSum * programme.size };
+    return { ...rule, most: rule.most - dot(rule.weights.map(Math.abs), halfSteps) - inSum * charge.melt.kg };
   });
   return { ...programme, rules };
 }

@@ -8,6 +8,7 @@ import { readSetup, type FoundrySetup } from './read-setup';
 
 export interface FoundryOutcome extends Outcome {
   setup: FoundrySetup;
+  yieldPct?: number;
   mouldKg?: number;
   chargeKg?: number;
   balance?: MetalBalance;
@@ -29,6 +30,7 @@ export function evaluateFoundry(inputs: FoundryInputs): FoundryOutcome {
   const setup = readSetup(reader);
   const { capacityKg, moulds, losses } = setup;
 
+  const yielded = given(yieldOfLosses, losses);
   const mould = given(mouldWeight, setup.mouldDiaMm, setup.mouldLenMm, setup.density);
   const charge = reader.isEmpty('moulds')
     ? given(fullCharge, capacityKg)
@@ -38,14 +40,13 @@ export function evaluateFoundry(inputs: FoundryInputs): FoundryOutcome {
 
   return {
     setup,
+    yieldPct: yielded?.value,
     mouldKg: mould?.value,
     chargeKg: charge?.value,
     balance,
     problems: reader.problems,
     needed: reader.needed,
     warnings: given(capacityWarnings, capacityKg, moulds ?? 1, mould?.value) ?? [],
-    figures: [given(yieldOfLosses, losses), charge, mould, filled, given(balanceFigures, balance)].flatMap(
-      (some) => some ?? [],
-    ),
+    figures: [yielded, charge, mould, filled, given(balanceFigures, balance)].flatMap((some) => some ?? []),
   };
 }

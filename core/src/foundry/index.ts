@@ -1,3 +1,4 @@
 export { setLossEntry, type FoundryInputs } from './inputs';
-export { LOSS_STEPS, type LossStep, type MetalBalance } from './losses';
+export { LOSS_STEPS, type LossStep } from './losses';
 export { foundryModel } from './model';
+export * from './waterfall';

@@ -1,4 +1,4 @@
-export { startOrder, type OrderInputs } from './inputs';
+export { startOrder, withSectionMaterial, type OrderInputs } from './inputs';
 export type { ToolLink } from './link';
 export { orderModel } from './model';
 export type { QuantityEntries } from './quantity';

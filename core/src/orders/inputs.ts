@@ -27,3 +27,8 @@ export function startOrder(base: OrderInputs, { section, setup, orderKg }: Order
   if (orderKg) return setEntry({ ...linked, basis: 'kg' }, 'orderKg', formatPlain(orderKg, 2));
   return section ? withCutBars(linked, section.inputs) : linked;
 }
+
+export function withSectionMaterial(setup: FoundryInputs, { section }: OrderInputs): FoundryInputs {
+  if (!section) return setup;
+  return setEntry({ ...setup, material: section.inputs.material }, 'density', section.inputs.rawEntries.density ?? '');
+}

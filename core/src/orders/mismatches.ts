@@ -1,5 +1,5 @@
 import { formatPlain, isAbove, isBelow, setEntry } from '../numbers';
-import { evaluateSection, evaluateSetup, type OrderInputs } from './inputs';
+import { evaluateSection, evaluateSetup, withSectionMaterial, type OrderInputs } from './inputs';
 
 /** Where the linked section and setup disagree, and the change that settles it. */
 export interface LinkMismatch {
@@ -22,11 +22,10 @@ export function findMismatches(inputs: OrderInputs): LinkMismatch[] {
 
   if (density && heatDensity && (material.ref?.id !== setup.inputs.material.ref?.id || differ(density, heatDensity))) {
     const metal = (name: string, value: number): string => `${name} at ${formatPlain(value)} g/cm³`;
-    const melted = setEntry({ ...setup.inputs, material }, 'density', section.inputs.rawEntries.density);
     mismatches.push({
       warning: `The materials differ: the section is ${metal(material.name, density)} and the foundry setup is ${metal(setup.inputs.material.name, heatDensity)}.`,
       remedy: 'Use the section’s material in both',
-      settled: { ...inputs, setup: { ...setup, inputs: melted } },
+      settled: { ...inputs, setup: { ...setup, inputs: withSectionMaterial(setup.inputs, inputs) } },
     });
   }
   if (discardPercent !== undefined && losses && differ(discardPercent, losses.discardSkin)) {
