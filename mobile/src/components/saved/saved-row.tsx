@@ -1,14 +1,12 @@
 import dayjs from 'dayjs';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
 import { Row } from '@/components/patterns/row';
 import { SectionThumbnail } from '@/components/section/section-thumbnail';
+import { SyncTag } from '@/components/sync/sync-tag';
 import { Icon } from '@/components/ui/icon';
-import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { readSaved } from '@/lib/saved/read-saved';
 import type { SavedCalculation } from '@/lib/store';
@@ -63,8 +61,7 @@ export function SavedRow({ calculation, actions }: Props): ReactNode {
       )}
       {/* The whole date, as "today" would depend on the phone's clock being right. */}
       <Text variant="small">{`${tool?.title ?? type} · ${dayjs(updatedAt).format('D\u00a0MMM\u00a0YYYY')}`}</Text>
-      {sync === 'pending' && <Tag label="Pending" tone="warning" icon={Clock} />}
-      {sync === 'refused' && <Tag label="Not synced" tone="error" icon={CircleAlert} />}
+      <SyncTag sync={sync} />
     </Row>
   );
 }

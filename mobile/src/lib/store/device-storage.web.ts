@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pack, unpack } from './packing';
 import type { KeyValueStorage } from './storage';
 
 /** A page of records in another tab is one event a key. They are reported together. */
@@ -24,4 +25,9 @@ async function inTurn<T>(lock: string, work: () => Promise<T>): Promise<T> {
   return navigator.locks ? await navigator.locks.request(lock, work) : work();
 }
 
-export const deviceStorage: KeyValueStorage = { ...AsyncStorage, tabs: { watch, inTurn } };
+export const deviceStorage: KeyValueStorage = {
+  ...AsyncStorage,
+  multiGet: async (keys) => (await AsyncStorage.multiGet(keys)).map(([key, stored]) => [key, unpack(key, stored)]),
+  multiSet: (pairs) => AsyncStorage.multiSet(pairs.map(([key, text]) => [key, pack(key, text)])),
+  tabs: { watch, inTurn },
+};
