@@ -1,4 +1,4 @@
-import type { Ring } from '../geometry';
+import { SAME_PLACE_MM, type Ring } from '../geometry';
 import type { Leader, MarkSide, Span } from './picture';
 import type { BoreKind, ShapeId } from './section-entries';
 import type { ShapeField } from './shape';
@@ -52,5 +52,18 @@ export function across(side: MarkSide, sizeMm: number, offsetMm = 0): Span {
 
 /** For a bar whose limiting size stands upright. */
 export function uprightRoom<Name extends string>(within: Name, sizeMm: number): ReturnType<HollowRules<Name>['room']> {
-  return { within, innerSide: 'right', wall: { at: { x: 0, y: -sizeMm / 2 }, towards: { x: 1, y: -1 } } };
+  return { within, innerSide: 'right', wall: { at: { x: 0, y: -sizeMm / 2 }, towards: { x: -0.5, y: -1 } } };
+}
+
+/** A ring's whole width or height. Of the points at each extreme, the nearest to the mark has the shortest extension line. */
+export function acrossRing(side: MarkSide, ring: Ring): Span {
+  const [along, other] = side === 'top' || side === 'bottom' ? (['x', 'y'] as const) : (['y', 'x'] as const);
+  const outwards = side === 'top' || side === 'right' ? 1 : -1;
+  const [from, to] = [-1, 1].map((end) =>
+    ring.reduce((best, point) => {
+      const further = end * (point[along] - best[along]);
+      return (Math.abs(further) > SAME_PLACE_MM ? further : outwards * (point[other] - best[other])) > 0 ? point : best;
+    }),
+  );
+  return { from, to, side };
 }

@@ -4,7 +4,7 @@ import type { Fact } from '../tools';
 import { BORE_KIND_LABELS, BORE_LABELS } from './bore';
 import { DRAWING_MARK, type DimensionMark } from './picture';
 import type { Bore, Section, ShapeField } from './shape';
-import { across, type Dims, type MarkPlace, type ShapeRules } from './shape-rules';
+import { acrossRing, type Dims, type MarkPlace, type ShapeRules } from './shape-rules';
 
 interface Sized<Name extends string> {
   rules: ShapeRules<Name>;
@@ -42,7 +42,7 @@ function holeOf<Name extends string>({ rules, dims }: Sized<Name>, { kind, inner
   return { ring: rules.outline(inner), areaMm2: rules.areaMm2(inner), words: 'the same inside the walls', numbers };
 }
 
-function marksOf<Name extends string>({ rules, dims, bore, unit }: Sized<Name>): DimensionMark[] {
+function marksOf<Name extends string>({ rules, dims, bore, unit }: Sized<Name>, hole?: Hole): DimensionMark[] {
   const mark = (field: string, sizeMm: number, { sign, ...place }: MarkPlace): DimensionMark => ({
     ...place,
     field,
@@ -52,13 +52,13 @@ function marksOf<Name extends string>({ rules, dims, bore, unit }: Sized<Name>):
   const outer = rules.fields
     .filter(({ name }) => dims[name] > 0)
     .map(({ name }) => mark(name, dims[name], places[name]));
-  if (!bore || !rules.hollow) return outer;
+  if (!bore || !hole || !rules.hollow) return outer;
   const room = rules.hollow.room(dims);
   const sign = bore.kind === 'round' ? 'Ø' : undefined;
   const wall = mark('wall', bore.wallMm, room.wall);
   return [
     ...outer,
-    mark('inner', bore.innerMm, { ...across(room.innerSide, bore.innerMm), sign }),
+    mark('inner', bore.innerMm, { ...acrossRing(room.innerSide, hole.ring), sign }),
     { ...wall, text: `${wall.text} wall` },
   ];
 }
@@ -98,7 +98,7 @@ export function sizedSection<Name extends string>(sized: Sized<Name>): Section {
     bore,
     areaMm2,
     circumscribingCircle: enclosingCircle(outline),
-    picture: { name, contours: { outline, holes: hole ? [hole.ring] : [] }, marks: marksOf(sized) },
+    picture: { name, contours: { outline, holes: hole ? [hole.ring] : [] }, marks: marksOf(sized, hole) },
     facts: () => factsOf(sized),
     areaWorking: () => [
       rules.formula(byField(rules, ({ label }) => label[0].toLowerCase() + label.slice(1))) +

@@ -1,3 +1,4 @@
+import { calculatorModel } from '@billetwise/core';
 import type { ReactNode } from 'react';
 import { BilletPanel } from '@/components/calculator/billet-panel';
 import { CalculatorReadout } from '@/components/calculator/calculator-readout';
@@ -6,6 +7,8 @@ import { CustomOutline } from '@/components/calculator/custom-outline';
 import { CutBars } from '@/components/calculator/cut-bars';
 import { LiveViews } from '@/components/calculator/live-views';
 import { MaterialField } from '@/components/materials/material-field';
+import { PlanOrderButton } from '@/components/order/plan-order-button';
+import { QuoteButton } from '@/components/quote/quote-button';
 import { HollowControls } from '@/components/section/hollow-controls';
 import { ShapePicker } from '@/components/section/shape-picker';
 import { SizeFields } from '@/components/section/size-fields';
@@ -14,8 +17,10 @@ import { ToolBody } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
 import { UnitSwitch } from '@/components/worksheet/unit-switch';
 import { useWide } from '@/hooks/use-wide';
+import { useWorksheet } from '@/hooks/use-worksheet';
 
 export default function CalculatorScreen(): ReactNode {
+  const sheet = useWorksheet(calculatorModel);
   const wide = useWide();
   return (
     <ToolPage readout={<CalculatorReadout />}>
@@ -41,6 +46,8 @@ export default function CalculatorScreen(): ReactNode {
             {wide && <LiveViews />}
             <CalculatorResults />
             {!wide && <CutBars />}
+            <PlanOrderButton getStart={() => ({ section: sheet.getState().inputs })} />
+            <QuoteButton getSource={() => ({ kind: 'section', inputs: sheet.getState().inputs })} />
           </>
         }
       />

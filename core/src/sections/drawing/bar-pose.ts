@@ -12,13 +12,12 @@ export interface BarTurn {
 }
 
 /** The cut end at the lower left, and the bar running away to the right. */
-export const BAR_AT_REST: BarTurn = { yaw: -0.68, pitch: 0.24 };
+export const BAR_AT_REST: BarTurn = { yaw: -0.64, pitch: 0.25 };
 
-// In multiples of the section's larger side.
-export const BAR_HALF_LENGTH = 1.35;
+/** In multiples of the section's larger side. */
 export const BAR_EYE_DISTANCE = 6.5;
 
-const MARGIN = 10;
+const MARGIN = 14;
 const RADIANS_PER_PIXEL = 0.011;
 const STEEPEST_PITCH = 1.1;
 /** A longer outline is framed by its corners, so that turning it costs no more than turning a round. */
@@ -34,9 +33,11 @@ export interface BarPose {
   marksOpacity: number;
 }
 
-export function barMeasures(outline: Ring): { bounds: Bounds; centre: Point; sizeMm: number } {
+/** `sizeMm` is the larger side. A low, wide section gets a shorter length, so that its end still fills the frame. */
+export function barMeasures(outline: Ring): { bounds: Bounds; centre: Point; sizeMm: number; halfLengthMm: number } {
   const bounds = boundsOf(outline);
-  return { bounds, centre: centreOfBounds(bounds), sizeMm: Math.max(bounds.width, bounds.height) };
+  const sizeMm = Math.max(bounds.width, bounds.height);
+  return { bounds, centre: centreOfBounds(bounds), sizeMm, halfLengthMm: 0.45 * sizeMm + 0.9 * bounds.height };
 }
 
 export function turnBar({ yaw, pitch }: BarTurn, drag: Point): BarTurn {
@@ -51,8 +52,8 @@ export function frameBar(
   { contours: { outline }, marks }: Pick<SectionPicture, 'contours' | 'marks'>,
   frame: DrawingFrame,
 ): (turn: BarTurn) => BarPose {
-  const { bounds, centre, sizeMm } = barMeasures(outline);
-  const [halfLengthMm, eyeDistanceMm] = [BAR_HALF_LENGTH * sizeMm, BAR_EYE_DISTANCE * sizeMm];
+  const { bounds, centre, sizeMm, halfLengthMm } = barMeasures(outline);
+  const eyeDistanceMm = BAR_EYE_DISTANCE * sizeMm;
   const tracked =
     outline.length > MOST_TRACKED_POINTS
       ? rectangleRing(bounds.width, bounds.height).map((corner) => movePoint(corner, centre))
@@ -93,7 +94,7 @@ export function frameBar(
         bottom: edges.bottom / size,
       },
       marks: drawMarks(marks, planeAt({ bounds, project: endSeenAt(turn, facing < 0 ? -1 : 1) }, scale, origin)),
-      marksOpacity: clamp(6 * (Math.abs(facing) - BAR_HALF_LENGTH / BAR_EYE_DISTANCE), 0, 1),
+      marksOpacity: clamp(6 * (Math.abs(facing) - halfLengthMm / eyeDistanceMm), 0, 1),
     };
   };
 }

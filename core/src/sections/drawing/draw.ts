@@ -5,7 +5,7 @@ import { fitPlane } from './fit';
 import { drawMarks } from './marks';
 import { circlePath, contoursPath, linePath, pageNumber } from './paths';
 
-const MARGIN = 8;
+const MARGIN = 12;
 
 /** The metal alone, filling the frame: an SVG path to fill even-odd. */
 export function drawSilhouette(contours: Contours, frame: DrawingFrame): string {

@@ -10,26 +10,15 @@ import {
 } from '../../geometry';
 import { formatArea, formatCount, formatPlain, fromMm, roundTo, UNIT_MARK, type Unit } from '../../numbers';
 import { customContours, POINTS_FIELD } from '../custom-entries';
-import { DRAWING_MARK, type DimensionMark, type Span } from '../picture';
+import { DRAWING_MARK, type DimensionMark, type MarkSide } from '../picture';
 import { pointText } from '../point-list';
 import { rememberRecent } from '../remember';
 import type { Section, Shape } from '../shape';
+import { acrossRing } from '../shape-rules';
 
 /** Sizes taken from an outline were not typed, so their digits stop at what a drawing would give. */
 function overallText(sizeMm: number, unit: Unit): string {
   return formatPlain(fromMm(sizeMm, unit), unit === 'mm' ? 2 : 3);
-}
-
-function overallMarks({ outline }: Contours, unit: Unit): DimensionMark[] {
-  const mark = (axis: 'x' | 'y', side: Span['side']): DimensionMark => {
-    // Of the points at each extreme, the one nearest the mark keeps its extension line off the metal.
-    const other = axis === 'x' ? 'y' : 'x';
-    const [from, to] = [1, -1].map((sign) =>
-      outline.reduce((a, b) => ((sign * (b[axis] - a[axis]) || b[other] - a[other]) < 0 ? b : a)),
-    );
-    return { from, to, side, field: POINTS_FIELD, text: overallText(to[axis] - from[axis], unit) + DRAWING_MARK[unit] };
-  };
-  return [mark('x', 'bottom'), mark('y', 'left')];
 }
 
 function sectionOf(contours: Contours, unit: Unit): Section {
@@ -38,12 +27,17 @@ function sectionOf(contours: Contours, unit: Unit): Section {
   const name = `Custom ${overall}`;
   const areaMm2 = contoursArea(contours);
   const holes = contours.holes.length;
+  const mark = (field: string, side: MarkSide, sizeMm: number): DimensionMark => ({
+    ...acrossRing(side, contours.outline),
+    field,
+    text: overallText(sizeMm, unit) + DRAWING_MARK[unit],
+  });
   return {
     name,
     dims: { width: roundTo(width, 6), height: roundTo(height, 6) },
     areaMm2,
     circumscribingCircle: enclosingCircle(contours.outline),
-    picture: { name, contours, marks: overallMarks(contours, unit) },
+    picture: { name, contours, marks: [mark('width', 'bottom', width), mark('height', 'left', height)] },
     facts: () => [
       { label: 'Shape', text: `Custom, ${formatCount(countPoints(contours))} points` },
       { label: 'Overall size', text: overall },

@@ -6,8 +6,9 @@ import {
   setContours,
   setPointList,
   SHAPES,
+  type Contours,
 } from '@billetwise/core';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { OutlineEditor } from '@/components/outline/outline-editor';
 import { Field } from '@/components/patterns/field';
 import { Notice } from '@/components/patterns/notice';
@@ -45,16 +46,11 @@ function Drawing(): ReactNode {
   const sheet = useWorksheet(calculatorModel);
   const contours = useWatch(sheet, ({ inputs }) => customContours(inputs));
   const unit = useWatch(sheet, ({ inputs }) => inputs.unit);
+  const draw = useCallback((drawn: Contours) => sheet.update((inputs) => setContours(inputs, drawn)), [sheet]);
   // Drawing would replace the list, so one that cannot be read is mended first.
   if (typeof contours === 'string')
     return <Notice tone="error" text={`${contours}. Correct the list to draw on it.`} />;
-  return (
-    <OutlineEditor
-      contours={contours}
-      unit={unit}
-      onChange={(drawn) => sheet.update((inputs) => setContours(inputs, drawn))}
-    />
-  );
+  return <OutlineEditor contours={contours} unit={unit} onChange={draw} />;
 }
 
 function ListOrDrawing(): ReactNode {

@@ -10,7 +10,7 @@ function partLook(role: DrawnPart['role'], metal: string): PathProps {
   if (role === 'centre-line')
     return { fill: 'none', stroke: colors.edge, strokeWidth: 0.6, strokeDasharray: '9 3 2 3' };
   const colour = role === 'misfit' ? colors.error : metal;
-  return { fill: colour, fillOpacity: 0.45, stroke: colour, strokeWidth: 1.5, strokeLinejoin: 'round' };
+  return { fill: colour, fillOpacity: 0.8, stroke: colour, strokeWidth: 1, strokeLinejoin: 'round' };
 }
 
 function Mark({ mark: { field, lines, arrowheads, label }, lit }: { mark: DrawnMark; lit: boolean }): ReactNode {

@@ -10,11 +10,20 @@ import { SectionThumbnail } from './section-thumbnail';
 
 const EVERY_SHAPE = Object.values(SHAPES).map(({ id }) => id);
 
+interface Props<I> {
+  shapes?: readonly ShapeId[];
+  /** For a tool where a change of shape changes other inputs too. */
+  write?: (inputs: I, shape: ShapeId) => I;
+}
+
 /** Chooses the shape in any worksheet whose inputs hold a section. */
-export function ShapePicker({ shapes = EVERY_SHAPE }: { shapes?: readonly ShapeId[] }): ReactNode {
-  const sheet = useWorksheet<SectionEntries>();
+export function ShapePicker<I extends SectionEntries>({
+  shapes = EVERY_SHAPE,
+  write = (inputs, shape) => ({ ...inputs, shape }),
+}: Props<I>): ReactNode {
+  const sheet = useWorksheet<I>();
   const current = useWatch(sheet, ({ inputs }) => inputs.shape);
-  const flexBasis = useTextWidth(52);
+  const minWidth = useTextWidth(52);
   return (
     <View role="radiogroup" aria-label="Shape" className="flex-row flex-wrap gap-1.5">
       {shapes.map((shape) => {
@@ -24,12 +33,12 @@ export function ShapePicker({ shapes = EVERY_SHAPE }: { shapes?: readonly ShapeI
             key={shape}
             role="radio"
             aria-checked={chosen}
-            onPress={() => sheet.update((inputs) => (chosen ? inputs : { ...inputs, shape }))}
+            onPress={() => sheet.update((inputs) => (chosen ? inputs : write(inputs, shape)))}
             className={cx(
-              'min-h-11 grow items-center gap-0.5 rounded-control border pb-0.5 pt-1.5 active:bg-pressed',
+              'min-h-11 grow basis-1/6 items-center gap-0.5 rounded-control border pb-0.5 pt-1.5 active:bg-pressed',
               chosen ? 'border-action bg-chosen' : 'border-hairline',
             )}
-            style={{ flexBasis }}
+            style={{ minWidth }}
           >
             <SectionThumbnail picture={SHAPES[shape].sample} size={22} colour={chosen ? colors.brass : colors.quiet} />
             <Text variant="small" tone={chosen ? 'action' : 'ink'}>

@@ -1,5 +1,4 @@
 import {
-  BAR_HALF_LENGTH,
   barMeasures,
   directionTo,
   distanceBetween,
@@ -45,10 +44,10 @@ function shadedRing(ring: Ring): { point: Point; normal: Point }[] {
   });
 }
 
-function addSides({ positions, normals, bores, triangles }: Surface, ring: Ring, bore: number): void {
+function addSides({ positions, normals, bores, triangles }: Surface, ring: Ring, bore: number, endZ: number): void {
   const first = bores.length;
   shadedRing(ring).forEach(({ point, normal }, i, all) => {
-    positions.push(point.x, point.y, BAR_HALF_LENGTH, point.x, point.y, -BAR_HALF_LENGTH);
+    positions.push(point.x, point.y, endZ, point.x, point.y, -endZ);
     normals.push(normal.x, normal.y, 0, normal.x, normal.y, 0);
     bores.push(bore, bore);
     const [here, next] = [first + 2 * i, first + 2 * ((i + 1) % all.length)];
@@ -56,11 +55,11 @@ function addSides({ positions, normals, bores, triangles }: Surface, ring: Ring,
   });
 }
 
-function addEnds({ positions, normals, bores, triangles }: Surface, rings: Ring[]): void {
+function addEnds({ positions, normals, bores, triangles }: Surface, rings: Ring[], endZ: number): void {
   const first = bores.length;
   const [outline, ...holes] = rings.map((ring) => ring.map(({ x, y }) => new Vector2(x, y)));
   for (const { x, y } of rings.flat()) {
-    positions.push(x, y, BAR_HALF_LENGTH, x, y, -BAR_HALF_LENGTH);
+    positions.push(x, y, endZ, x, y, -endZ);
     normals.push(0, 0, 1, 0, 0, -1);
     bores.push(0, 0);
   }
@@ -72,14 +71,15 @@ function addEnds({ positions, normals, bores, triangles }: Surface, rings: Ring[
 
 /** A length of the section, centred on the origin and scaled so that the section's larger side is 1. */
 export function barGeometry(contours: Contours): BufferGeometry {
-  const { centre, sizeMm } = barMeasures(contours.outline);
+  const { centre, sizeMm, halfLengthMm } = barMeasures(contours.outline);
+  const endZ = halfLengthMm / sizeMm;
   const scaled = mapContours(contours, ({ x, y }) => ({ x: (x - centre.x) / sizeMm, y: (y - centre.y) / sizeMm }));
   // The metal lies to the left of every ring: the outline runs anticlockwise, and the holes clockwise.
   const rings = ringsOf(scaled).map((ring, i) => (signedRingArea(ring) > 0 === (i === 0) ? ring : ring.reverse()));
 
   const surface: Surface = { positions: [], normals: [], bores: [], triangles: [] };
-  rings.forEach((ring, i) => addSides(surface, ring, i === 0 ? 0 : Math.sqrt(ringArea(ring))));
-  addEnds(surface, rings);
+  rings.forEach((ring, i) => addSides(surface, ring, i === 0 ? 0 : Math.sqrt(ringArea(ring)), endZ));
+  addEnds(surface, rings, endZ);
   return new BufferGeometry()
     .setAttribute('position', new Float32BufferAttribute(surface.positions, 3))
     .setAttribute('normal', new Float32BufferAttribute(surface.normals, 3))

@@ -52,7 +52,7 @@ export function BarView({ picture, frame, litField, faint, onFail }: Props): Rea
     <>
       <GestureDetector gesture={drag} touchAction="pan-y">
         <View accessible role="img" aria-label={`3D view of ${name}`} collapsable={false} style={frame}>
-          <View className="pointer-events-none absolute inset-0" style={{ opacity: faint ? 0.3 : 1 }}>
+          <View className="pointer-events-none absolute inset-0" style={{ opacity: faint ? 0.45 : 1 }}>
             <ErrorBoundary fallback={<Failed onFail={onFail} />}>
               {BarCanvas && (
                 <BarCanvas

@@ -1,10 +1,9 @@
-import { BAR_HALF_LENGTH } from '@billetwise/core';
 import { Color, ShaderMaterial } from 'three';
 
 const vertexShader = /* glsl */ `
   attribute float bore;
   varying vec3 onBar, barNormal, toEye;
-  varying float boreWidth;
+  varying float boreWidth, endZ;
 
   void main() {
     vec4 seen = modelViewMatrix * vec4(position, 1.0);
@@ -12,6 +11,7 @@ const vertexShader = /* glsl */ `
     barNormal = normal;
     toEye = -seen.xyz;
     boreWidth = bore;
+    endZ = abs(position.z);
     gl_Position = projectionMatrix * seen;
   }
 `;
@@ -20,19 +20,26 @@ const fragmentShader = /* glsl */ `
   uniform vec3 metal;
   uniform mat3 normalMatrix;
   varying vec3 onBar, barNormal, toEye;
-  varying float boreWidth;
+  varying float boreWidth, endZ;
 
   float lamp(vec3 ray, vec3 place, float focus) {
     return exp(focus * (dot(ray, normalize(place)) - 1.0));
   }
 
-  // Polished metal shows only what is around it: here a dim floor, a bright ceiling and four soft lamps.
+  float strip(float place, float middle, float halfWidth) {
+    return 1.0 - smoothstep(0.45 * halfWidth, 1.5 * halfWidth, abs(place - middle));
+  }
+
+  // Polished metal shows only what is around it: a dark floor, a lit ceiling, soft lamps and two long strip lights.
   float room(vec3 ray) {
-    return 0.09 + 0.5 * smoothstep(-0.5, 0.9, ray.y)
-      + 5.0 * lamp(ray, vec3(0.55, 0.8, -0.1), 26.0)
-      + 1.5 * lamp(ray, vec3(0.95, -0.25, 0.1), 30.0)
-      + 1.3 * lamp(ray, vec3(-0.95, -0.12, 0.2), 14.0)
-      + 1.2 * lamp(ray, vec3(-0.15, 0.4, 0.9), 9.0);
+    return 0.05 + 0.55 * smoothstep(-0.1, 0.7, ray.y)
+      + 7.0 * strip(ray.y, 0.86, 0.05) * smoothstep(-0.5, 0.0, ray.z)
+      + 1.0 * strip(ray.y, -0.2, 0.09)
+      + 3.0 * lamp(ray, vec3(0.6, 0.42, -0.68), 30.0)
+      + 1.5 * lamp(ray, vec3(0.9, -0.1, 0.4), 16.0)
+      + 0.7 * lamp(ray, vec3(0.5, -0.8, -0.1), 22.0)
+      + 1.7 * lamp(ray, vec3(-0.95, 0.05, 0.2), 15.0)
+      + 1.2 * lamp(ray, vec3(-0.15, 0.3, 0.9), 9.0);
   }
 
   // Fine parallel lines, which fade out before they get closer than the pixels.
@@ -43,7 +50,7 @@ const fragmentShader = /* glsl */ `
 
   void main() {
     float onEnd = abs(barNormal.z);
-    float fromEnd = ${BAR_HALF_LENGTH.toFixed(3)} - abs(onBar.z);
+    float fromEnd = endZ - abs(onBar.z);
     // The saw leaves a bright rim, and arcs on the end. The die leaves lines along the bar.
     float rim = (1.0 - onEnd) * (1.0 - smoothstep(0.0, 0.03, fromEnd));
     float grain = mix(lines(dot(onBar.xy, vec2(150.0, 210.0))), lines(260.0 * distance(onBar.xy, vec2(2.2, -1.6))), onEnd);
@@ -51,13 +58,15 @@ const fragmentShader = /* glsl */ `
     vec3 facing = normalize(normalMatrix * barNormal);
     vec3 eye = normalize(toEye);
     // The lamps are near, so their reflections slide along a flat face.
-    vec3 ray = normalize(reflect(-eye, facing) + 0.14 * (normalMatrix * onBar) * vec3(1.0, 1.0 + onEnd, 1.0));
-    float light = room(ray) * (1.0 + 0.06 * grain) + 1.2 * rim;
+    vec3 ray = normalize(reflect(-eye, facing) + normalMatrix * (onBar * vec3(0.3, 0.3, 0.2 - 0.2 * onEnd)));
+    // The sawn end is rougher, and blurs the room into one gradient.
+    float light = mix(room(ray), 0.3 + 1.7 * smoothstep(-0.65, 0.3, ray.y - 0.25 * onBar.x), 0.85 * onEnd);
+    light = light * (1.0 + 0.06 * grain) + 1.2 * rim;
     if (boreWidth > 0.0) light *= 0.08 + 0.8 * exp(-2.2 * fromEnd / boreWidth);
 
-    // Schlick's approximation: at a grazing angle every metal reflects white.
-    vec3 tint = mix(metal, vec3(1.0), 0.02 + 0.6 * pow(1.0 - clamp(dot(eye, facing), 0.0, 1.0), 5.0));
-    gl_FragColor = linearToOutputTexel(vec4(1.0 - exp(-1.45 * light * tint), 1.0));
+    // Its shadows are lit by light that has struck metal twice, so their colour is deeper.
+    vec3 tint = metal * mix(metal / metal.r, vec3(1.0), 0.45 + 0.5 * smoothstep(0.0, 1.6, light));
+    gl_FragColor = linearToOutputTexel(vec4(1.0 - exp(-1.4 * light * tint), 1.0));
   }
 `;
 
