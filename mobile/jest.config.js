@@ -13,6 +13,8 @@ module.exports = {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${SHIPPED_AS_ESM}|`),
     ),
+    globalSetup: './test/support/start-server.js',
+    globalTeardown: './test/support/stop-server.js',
     setupFilesAfterEnv: ['./test/support/setup.js'],
   })),
 };

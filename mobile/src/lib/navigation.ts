@@ -35,7 +35,7 @@ export function goBack(): void {
 /** Shows a tool with only Home behind it, as the drawer and the quick bar do. */
 export function switchTo(id: ToolId): void {
   Keyboard.dismiss();
-  const open = navigationRef.getRootState().routes[0].state?.routes ?? [];
+  const open = navigationRef.getRootState()?.routes[0].state?.routes ?? [];
   const routes = [...new Set(['Home', id])].map((name) => ({
     name,
     key: open.find((route) => route.name === name)?.key,

@@ -16,7 +16,14 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 // FlashList draws no row until it has measured a layout, and Jest has none.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: class extends require('react-native').FlatList {
+    scrollToTop() {}
+  },
+}));
+// A phone's XMLHttpRequest is native code, so here axios reaches the test server through Node.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+jest.mock('@/lib/api-address', () => ({ API_URL: process.env.TEST_API_URL }));
 
 const { act, configure } = require('@testing-library/react-native');
 

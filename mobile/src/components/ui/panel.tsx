@@ -17,7 +17,7 @@ export function Panel({ title, action, flush, className, children }: Props): Rea
   return (
     <View className={cx('overflow-hidden rounded-panel border border-hairline bg-panel', className)}>
       {title ? (
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 border-b border-hairline px-3 py-1.5">
+        <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 border-b border-hairline px-3 py-1.5">
           <Text variant="strong" role="heading" aria-level={2} className="shrink">
             {title}
           </Text>
