@@ -12,7 +12,6 @@ describe('green', () => {
     ['a limit that includes a partner', 'Cu 99.85, Ag 0.06', 'C11000'],
     ['a minimum that includes a partner', 'Cu 83.5, Ni 0.6, Sn 5, Pb 5, Zn 5.5', 'C83600'],
     ['a maximum that does not', 'Cu 85.8, Ni 0.6, Sn 4.5, Pb 4.5, Zn 4.5', 'C83600'],
-    ['an element left out of the others', 'Cu 99.92, P 0.01, Ni 0.05', 'CW023A'],
     ['a remainder within 0.5 of its range', 'Cu 60, Pb 2.5, Zn 38', 'C36000'],
     ['upper bounds, which are 0 in a total', 'Cu 58, Pb 3, Mn <0.15, Si <0.15', 'CW614N'],
     ['a balance that is the remainder', 'Cu 58, Pb 3, Zn Bal.', 'CW614N'],
@@ -68,6 +67,11 @@ describe('not met names each limit', () => {
   });
 });
 
+test('an element that a grade leaves out of its others does not count toward them', () => {
+  expect(check('Cu 99.92, P 0.01, Ni 0.05', 'CW023A').failures).toHaveLength(0);
+  expect(check('Cu 99.92, P 0.01, Fe 0.05', 'CW023A').failures).toHaveLength(1);
+});
+
 test('a result says what was checked, what was not measured and what the remainder is', () => {
   const extent = (reading: string) => checkNotes(check(reading, 'CW614N')).extent;
   expect(extent('Cu 58, Pb 3, Fe 0.1')).toEqual([
@@ -81,7 +85,7 @@ test('a result says what was checked, what was not measured and what the remaind
 
 test('a failed grade still shows that it is not confirmed, and its caution', () => {
   expect(checkNotes(check('Cu 58', 'C103')).warnings).toEqual(['Composition not confirmed']);
-  expect(checkNotes(check('Pb 3.5', 'C36000')).warnings).toEqual([`Caution: ${grade('C36000').caution}`]);
+  expect(checkNotes(check('Pb 3.5', 'C36000')).cautions).toEqual([`Caution: ${grade('C36000').caution}`]);
 });
 
 describe('the two lists', () => {

@@ -17,3 +17,10 @@ export const rowsOf = (text: string) =>
   text.split(', ').map((pair) => ({ element: pair.split(' ')[0], text: pair.split(' ')[1] }));
 
 export const readingOf = (text: string) => parseReading(rowsOf(text)).reading!;
+
+/** The table, repeated under new designations. */
+export const manyGrades = (count: number) =>
+  Array.from({ length: count }, (_, index) => {
+    const [model, copy] = [GRADES[index % GRADES.length], Math.floor(index / GRADES.length)];
+    return copy === 0 ? model : { ...model, id: `${model.id}-${copy}`, designation: `${model.designation} V${copy}` };
+  });

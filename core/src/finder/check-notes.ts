@@ -5,8 +5,9 @@ import { failureText } from './check-limit';
 /** A check in words. A part with nothing to say is empty. */
 export interface CheckNotes {
   failures: string[];
-  /** Its doubts, and what is uncertain about the grade itself. */
+  /** Its doubts. A failed grade has one too if its composition is not confirmed. */
   warnings: string[];
+  cautions: string[];
   /** What was and was not measured. */
   extent: string[];
 }
@@ -18,11 +19,8 @@ export function checkNotes(check: GradeCheck): CheckNotes {
   const said = (parts: (string | false | undefined)[]): string[] => parts.filter((part) => typeof part === 'string');
   return {
     failures: failures.map(failureText),
-    warnings: said([
-      ...doubts,
-      !met && isUnconfirmed(alloy, 'composition') && 'Composition not confirmed',
-      alloy.caution && `Caution: ${alloy.caution}`,
-    ]),
+    warnings: said([...doubts, !met && isUnconfirmed(alloy, 'composition') && 'Composition not confirmed']),
+    cautions: said([alloy.caution && `Caution: ${alloy.caution}`]),
     extent: said([
       met && coverageText(check),
       unmeasured.length > 0 && `${unmeasured.join(', ')} not measured`,

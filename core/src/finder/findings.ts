@@ -8,7 +8,6 @@ import { parseReading } from './parse-reading';
 export interface FinderResults {
   /** Absent while there is no valid reading. */
   matches?: GradeMatches;
-  /** The pinned grade, as the table now has it. */
   target?: GradeCheck;
 }
 
@@ -18,24 +17,31 @@ const NEAREST_KEPT = 3;
 /** A keystroke needs the results twice, for the findings and for the lists, and goes through the table once. */
 const worked = new WeakMap<FinderInputs['rawEntries'], { alloys: readonly Alloy[]; matches?: GradeMatches }>();
 
+/** The table that gave each set of findings, for those made since the app started. */
+const tableOf = new WeakMap<object, readonly Alloy[]>();
+
+/** The pinned grade as the table now has it, or the check's own copy if the table has lost it. */
+export function liveTarget(pinned: Alloy | undefined, alloys: readonly Alloy[]): Alloy | undefined {
+  return pinned && (findAlloy(alloys, alloyRef(pinned)) ?? pinned);
+}
+
 export function finderResults(inputs: FinderInputs, alloys: readonly Alloy[]): FinderResults {
   const { reading } = parseReading(readingRows(inputs));
   let known = worked.get(inputs.rawEntries);
   if (known?.alloys !== alloys)
     worked.set(inputs.rawEntries, (known = { alloys, matches: reading && findGrades(reading, alloys) }));
-  const pinned = inputs.target;
-  const target = pinned && (findAlloy(alloys, alloyRef(pinned)) ?? pinned);
+  const target = liveTarget(inputs.target, alloys);
   return { matches: known.matches, target: target && checkGrade(reading ?? new Map(), target) };
 }
 
 function verdictLine(check: GradeCheck): VerdictLine {
-  const { failures, warnings, extent } = checkNotes(check);
+  const { failures, warnings, extent, cautions } = checkNotes(check);
   const reasons = [failures, check.doubts, extent.slice(0, 1)].find((parts) => parts.length > 0) ?? [];
   return {
     designation: check.alloy.designation,
     verdict: check.verdict,
     reason: reasons.join(' · '),
-    remarks: [...extent, ...warnings].filter((part) => !reasons.includes(part)).join(' · '),
+    remarks: [...warnings, ...extent, ...cautions].filter((part) => !reasons.includes(part)).join(' · '),
   };
 }
 
@@ -46,7 +52,9 @@ export function withFindings(inputs: FinderInputs, alloys: readonly Alloy[]): Fi
   const { met, failed } = matches;
   const best = met.length > 0 ? met.slice(0, MET_KEPT) : failed.slice(0, NEAREST_KEPT);
   const kept = target ? [target, ...best.filter(({ alloy }) => alloy !== target.alloy)] : best;
-  return { ...inputs, findings: { lines: kept.map(verdictLine), metCount: met.length, failedCount: failed.length } };
+  const findings = { lines: kept.map(verdictLine), metCount: met.length, failedCount: failed.length };
+  tableOf.set(findings, alloys);
+  return { ...inputs, findings };
 }
 
 export function withTarget(inputs: FinderInputs, alloy: Alloy | undefined): FinderInputs {
@@ -55,6 +63,7 @@ export function withTarget(inputs: FinderInputs, alloy: Alloy | undefined): Find
 
 /** Whether this table would say something else. One more grade that fails is not worth telling. */
 export function findingsOutdated(inputs: FinderInputs, alloys: readonly Alloy[]): boolean {
+  if (inputs.findings && tableOf.get(inputs.findings) === alloys) return false;
   const gist = ({ findings }: FinderInputs): string =>
     [
       findings?.metCount,

@@ -12,7 +12,7 @@ interface ComparedCell {
 export interface ComparedRow {
   label: string;
   /** One for each alloy. */
-  cells: ComparedCell[];
+  cells: (ComparedCell & { unlikeFirst: boolean })[];
   differs: boolean;
 }
 
@@ -55,12 +55,10 @@ function propertyCells(alloy: Alloy): Map<string, ComparedCell> {
 
 function sideBySide(columns: Map<string, ComparedCell>[]): ComparedRow[] {
   return [...new Set(columns.flatMap((column) => [...column.keys()]))].map((label) => {
-    const cells = columns.map((column) => column.get(label) ?? NO_LIMIT);
-    return {
-      label,
-      cells,
-      differs: cells.some(({ text, remark }) => text !== cells[0].text || remark !== cells[0].remark),
-    };
+    const cells = columns
+      .map((column) => column.get(label) ?? NO_LIMIT)
+      .map((cell, _, [first]) => ({ ...cell, unlikeFirst: cell.text !== first.text || cell.remark !== first.remark }));
+    return { label, cells, differs: cells.some(({ unlikeFirst }) => unlikeFirst) };
   });
 }
 

@@ -23,7 +23,7 @@ function tiersOf(alloy: Alloy): string[] {
   if (!tiers) {
     const { standard = '', designation, name = '', aliases = [], equivalents = [], group = '' } = alloy;
     tiers = [
-      [designation, designation.replace(/^\D+/, ''), standard + designation],
+      [designation, designation.replace(/^\D+|\D+$/g, ''), standard + designation],
       [name, ...aliases, ...aliases.map((alias) => alias.replace(/^\D+/, ''))],
       equivalents.flatMap((other) => [other.designation, other.standard + other.designation]),
       [group],

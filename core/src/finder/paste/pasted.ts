@@ -64,7 +64,8 @@ function readCell({ cell, unit, rivalled }: PastedCell, pointIsDecimal: boolean)
   );
   const parsed = parseMeasurement(plain, unit);
   if (parsed.status === 'ok') {
-    return { text: parsed.value.max === 0 && !/\d/.test(plain) ? plain : measurementText(parsed.value) };
+    const asWritten = /\d/.test(plain) ? unit !== 'ppm' && /^\d+\.\d+$/.test(plain) : parsed.value.max === 0;
+    return { text: asWritten ? plain : measurementText(parsed.value) };
   }
   const cause = parsed.status === 'empty' ? 'no value' : parsed.message.replace(/^[^:]*: /, '');
   return { cause: `${quoted(cell)} (${cause})` };

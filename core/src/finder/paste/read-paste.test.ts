@@ -80,7 +80,7 @@ describe('analysers and certificates', () => {
 
   test('rows with a label that has no heading', () => {
     const text = 'Cu Sn Zn (by diff.) P\n1 84.10 ... 3.45 <0.002\nMM 84.08 7.27 3.47 0.090\nsM 0.06 0.07 0.06 0.003';
-    expect(understood(text)).toEqual(['Cu 84.1, Zn 3.45, P <0.002', 'Cu 84.08, Sn 7.27, Zn 3.47, P 0.09']);
+    expect(understood(text)).toEqual(['Cu 84.10, Zn 3.45, P <0.002', 'Cu 84.08, Sn 7.27, Zn 3.47, P 0.090']);
     expect(readPaste(text).readings.map(({ label }) => label)).toEqual(['1', 'MM']);
     expect(readPaste(text).skipped).toEqual(['“sM 0.06 0.07 0.06 0.003”']);
   });
@@ -88,7 +88,7 @@ describe('analysers and certificates', () => {
   test('blocks that continue one reading, with footnote digits', () => {
     const text =
       'Element Sn Pb\nValue 1 4.50 7.53\nUncertainty 2 0.06 0.12\nElement Cu\nValue1 78.86\nUncertainty2 0.1';
-    expect(understood(text)).toEqual(['Sn 4.5, Pb 7.53, Cu 78.86']);
+    expect(understood(text)).toEqual(['Sn 4.50, Pb 7.53, Cu 78.86']);
   });
 
   test('a bracketed value is taken only with its unit', () => {

@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/text';
 
 /** Plain strings, so that a row whose words are the same is not drawn again. */
-export type Lines = Record<keyof CheckNotes, string>;
+export type Lines = Record<'failures' | 'warnings' | 'remarks', string>;
 
-export function linesOf({ failures, warnings, extent }: CheckNotes): Lines {
-  return { failures: failures.join('\n'), warnings: warnings.join('\n'), extent: extent.join(' · ') };
+export function linesOf({ failures, warnings, extent, cautions }: CheckNotes): Lines {
+  return {
+    failures: failures.join('\n'),
+    warnings: warnings.join('\n'),
+    remarks: [extent.join(' · '), ...cautions].join('\n').trim(),
+  };
 }
 
-export function CheckLines({ failures, warnings, extent }: Lines): ReactNode {
+export function CheckLines({ failures, warnings, remarks }: Lines): ReactNode {
   return (
     <>
       {failures ? (
@@ -22,7 +26,7 @@ export function CheckLines({ failures, warnings, extent }: Lines): ReactNode {
           {warnings}
         </Text>
       ) : null}
-      {extent ? <Text variant="small">{extent}</Text> : null}
+      {remarks ? <Text variant="small">{remarks}</Text> : null}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import {
+  checkGrade,
   elementName,
+  isBroken,
   limitText,
+  liveTarget,
   removeElementRow,
   setEntry,
-  statedLimits,
   withFindings,
   type FinderInputs,
 } from '@billetwise/core';
@@ -27,11 +29,36 @@ const READING_KEYS: KeySet = {
   },
 };
 
-/** The target's limit on the element, or with no target its name. */
-function captionOf({ target }: FinderInputs, element: string): string | undefined {
-  if (!target) return elementName(element);
-  const limits = statedLimits(target).filter(({ kind, elements }) => kind !== 'sum' && elements[0] === element);
-  return limits.map(limitText).join(' ');
+/** The symbol, with the target's limit on it or, with no target, its name. */
+function ElementLabel({ element }: { element: string }): ReactNode {
+  const { sheet, alloys } = useFinder();
+  const pinned = useWatch(sheet, ({ inputs }) => inputs.target);
+  const target = liveTarget(pinned, alloys);
+  const [caption, broken] = useWatch(sheet, ({ outcome }) => {
+    if (!target) return [elementName(element), false] as const;
+    const { limits } = checkGrade(outcome.reading ?? new Map(), target);
+    const own = limits.filter(
+      ({ limit: { kind, elements } }) => kind !== 'sum' && kind !== 'others' && elements[0] === element,
+    );
+    const miss = own.find(isBroken);
+    return [
+      own.map(({ limit }) => limitText(limit)).join(' ') + (miss ? `\ntoo ${miss.under ? 'low' : 'high'}` : ''),
+      !!miss,
+    ] as const;
+  });
+  return (
+    <View
+      className="min-h-11.5 max-w-[45%] flex-row flex-wrap content-center items-center"
+      style={{ width: useTextWidth(116) }}
+    >
+      <Text aria-hidden variant="heading" tone={broken ? 'error' : 'ink'} style={{ width: useTextWidth(34) }}>
+        {element}
+      </Text>
+      <Text variant="small" tone={broken ? 'error' : 'quiet'}>
+        {caption}
+      </Text>
+    </View>
+  );
 }
 
 export const ElementRow = memo(function ElementRow({
@@ -41,19 +68,10 @@ export const ElementRow = memo(function ElementRow({
   element: string;
   added?: boolean;
 }): ReactNode {
-  const { sheet, alloys, edit } = useFinder();
-  const caption = useWatch(sheet, ({ inputs }) => captionOf(inputs, element));
+  const { alloys, edit } = useFinder();
   return (
-    <View className="flex-row flex-wrap items-start gap-x-2">
-      <View
-        className="min-h-11.5 max-w-[45%] flex-row flex-wrap content-center items-baseline"
-        style={{ width: useTextWidth(116) }}
-      >
-        <Text aria-hidden variant="heading" style={{ width: useTextWidth(34) }}>
-          {element}
-        </Text>
-        <Text variant="small">{caption}</Text>
-      </View>
+    <View className="flex-row items-start gap-2">
+      <ElementLabel element={element} />
       <EntryField<FinderInputs>
         hideLabel
         field={element}

@@ -27,11 +27,12 @@ function readoutOf(
   if (!target && findings.metCount === 0) {
     return { verdict: 'failed', title: 'No grade met', reason: `Nearest is ${first.designation}: ${first.reason}` };
   }
+  const among = !target && findings.metCount > 1 ? `Best of ${findings.metCount} grades met · ` : '';
   return {
     verdict: first.verdict,
     title: first.designation,
     words: VERDICT_WORDS[first.verdict],
-    reason: first.reason,
+    reason: among + first.reason,
   };
 }
 

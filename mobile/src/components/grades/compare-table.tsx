@@ -1,5 +1,6 @@
 import { compareAlloys, isUnconfirmed, type Alloy, type ComparedRow } from '@billetwise/core';
 import { cx } from 'class-variance-authority';
+import EqualNot from 'lucide-react-native/icons/equal-not';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -24,21 +25,24 @@ function Line({ label, marked, children }: { label?: ReactNode; marked?: boolean
 
 function ValueLine({ row: { label, cells, differs }, isLimit }: { row: ComparedRow; isLimit?: boolean }): ReactNode {
   const marked = isLimit && differs;
+  const roomy = useWide() || (isLimit && cells.length < 3);
   const name = (
-    <>
-      <Text variant={isLimit ? 'strong' : 'small'}>{label}</Text>
+    <View className="flex-row items-center gap-1">
+      <Text variant={isLimit ? 'strong' : 'small'} className="shrink">
+        {label.replace(' temperature', '')}
+      </Text>
       {marked && (
-        <Text variant="small" tone="warning">
-          differs
-        </Text>
+        <View accessible role="img" aria-label={`${label} differs`}>
+          <Icon icon={EqualNot} tone="warning" size={14} />
+        </View>
       )}
-    </>
+    </View>
   );
   return (
     <Line label={name} marked={marked}>
-      {cells.map(({ text, remark }, index) => (
-        <View key={index} className="flex-1">
-          <Text variant={isLimit && cells.length < 3 ? 'mono' : 'monoSmall'} tone={marked ? 'warning' : 'ink'}>
+      {cells.map(({ text, remark, unlikeFirst }, index) => (
+        <View key={index} className={cx('flex-1', isLimit && 'justify-center')}>
+          <Text variant={roomy ? 'mono' : 'monoSmall'} tone={isLimit && unlikeFirst ? 'warning' : 'ink'}>
             {text}
           </Text>
           {remark ? <Text variant="small">{remark}</Text> : null}

@@ -11,7 +11,12 @@ type TextPath = FieldPathByValue<MaterialForm, string>;
 
 /** A field of the material form. One with a unit takes a number. */
 export function FormField({ name, ...props }: FieldProps & { name: TextPath }): ReactNode {
-  const { field, fieldState } = useController<MaterialForm, TextPath>({ name });
+  // The two ends of a range are refused together, so typing in one checks the other again.
+  const otherEnd = name.replace(/\.(min|max)$/, (end) => (end === '.min' ? '.max' : '.min')) as TextPath;
+  const { field, fieldState } = useController<MaterialForm, TextPath>({
+    name,
+    rules: otherEnd === name ? undefined : { deps: otherEnd },
+  });
   const Box = props.unit ? NumberField : Field;
   return (
     <Box
