@@ -38,7 +38,7 @@ export interface Melt {
 /** "Cu 58, Zn 38.5, Pb 3", largest first. */
 export function percentsText(percents: Percents, decimals = 2): string {
   const largestFirst = Object.keys(percents).sort((a, b) => percents[b] - percents[a] || (a < b ? -1 : 1));
-  return largestFirst.map((element) => `${element} ${formatPlain(percents[element], decimals)}`).join(', ');
+  return largestFirst.map((element) => `${element}\u00a0${formatPlain(percents[element], decimals)}`).join(', ');
 }
 
 export function contentOf(percents: Percents, elements: readonly string[], burnOffPct: Percents = {}): number {

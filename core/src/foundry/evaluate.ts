@@ -10,13 +10,19 @@ export interface FoundryOutcome extends Outcome {
   setup: FoundrySetup;
   yieldPct?: number;
   mouldKg?: number;
+  /** How many moulds the capacity can fill. */
+  mouldsThatFit?: number;
   chargeKg?: number;
   balance?: MetalBalance;
 }
 
+function countThatFit(capacityKg: number, mouldKg: number): number {
+  return floorCount(capacityKg / mouldKg);
+}
+
 function capacityWarnings(capacityKg: number, moulds: number, mouldKg: number): string[] {
   if (!isAbove(moulds * mouldKg, capacityKg)) return [];
-  const fit = floorCount(capacityKg / mouldKg);
+  const fit = countThatFit(capacityKg, mouldKg);
   const need = moulds === 1 ? 'One mould needs' : `${formatCount(moulds)} moulds need`;
   const advice =
     fit === 0 ? 'None fits: use a smaller mould' : `Only ${formatCount(fit)} ${fit === 1 ? 'fits' : 'fit'}`;
@@ -42,6 +48,7 @@ export function evaluateFoundry(inputs: FoundryInputs): FoundryOutcome {
     setup,
     yieldPct: yielded?.value,
     mouldKg: mould?.value,
+    mouldsThatFit: given(countThatFit, capacityKg, mould?.value),
     chargeKg: charge?.value,
     balance,
     problems: reader.problems,

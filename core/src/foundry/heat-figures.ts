@@ -58,6 +58,7 @@ export function yieldOfLosses(losses: LossPercents): Figure {
   return worked({
     ...YIELD,
     value: 100 * shareLeft(percents),
+    hint: 'After all four losses',
     words: 'good metal ÷ charge, with each loss taken from what the one before left',
     numbers: () => percents.map((percent) => sums`(1 − ${percent} %)`).join(' × '),
   });
@@ -96,6 +97,7 @@ export function balanceFigures({
       id: 'totalLossKg',
       label: 'Total loss',
       value: totalLossKg,
+      hint: 'Scrap and net loss',
       words: 'charge − good metal',
       numbers: () => sums`${chargeKg} kg − ${outputKg} kg`,
     },

@@ -73,6 +73,7 @@ export function rawMaterial(orderKg: number, yieldPct: number): Figure {
     label: 'Raw material',
     value: (orderKg * 100) / yieldPct,
     unit: 'kg',
+    hint: 'To charge in all',
     words: 'order weight ÷ yield',
     numbers: () => sums`${orderKg} kg ÷ ${yieldPct} %`,
   });

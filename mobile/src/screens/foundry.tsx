@@ -5,9 +5,9 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { LossFields } from '@/components/foundry/loss-fields';
+import { MouldFields } from '@/components/foundry/mould-fields';
 import { Waterfall } from '@/components/foundry/waterfall';
 import { MaterialField } from '@/components/materials/material-field';
-import { Columns } from '@/components/patterns/columns';
 import { Panel } from '@/components/ui/panel';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { FigureTiles, type TileLook } from '@/components/worksheet/figure-tiles';
@@ -15,7 +15,6 @@ import { Readout } from '@/components/worksheet/readout';
 import { Remarks } from '@/components/worksheet/remarks';
 import { ToolBody } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
-import { UnitSwitch } from '@/components/worksheet/unit-switch';
 
 const HEADLINE = ['yieldPct', 'chargeKg'];
 const MOULDS: Record<string, TileLook> = {
@@ -35,18 +34,7 @@ export default function FoundryScreen(): ReactNode {
         <EntryField field="capacity" label="Capacity" unit="kg per heat" />
         <MaterialField label="Alloy" />
       </Panel>
-      <Panel title="Moulds" action={<UnitSwitch />}>
-        <Columns>
-          <EntryField field="mouldDiameter" label="Mould diameter" />
-          <EntryField field="mouldLength" label="Mould length" />
-        </Columns>
-        <EntryField
-          field="moulds"
-          label="Mould count"
-          inputMode="numeric"
-          hint="Leave it empty to charge the full capacity."
-        />
-      </Panel>
+      <MouldFields />
       <LossFields />
     </>
   );

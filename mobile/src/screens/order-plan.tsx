@@ -1,8 +1,10 @@
 import { calculatorModel, foundryModel, orderModel, withSectionMaterial } from '@billetwise/core';
 import Cylinder from 'lucide-react-native/icons/cylinder';
+import Flame from 'lucide-react-native/icons/flame';
 import Layers from 'lucide-react-native/icons/layers';
 import Percent from 'lucide-react-native/icons/percent';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { LinkPanel } from '@/components/order/link-panel';
 import { MismatchRemedy } from '@/components/order/mismatch-remedy';
@@ -15,16 +17,24 @@ import { Readout } from '@/components/worksheet/readout';
 import { Remarks } from '@/components/worksheet/remarks';
 import { ToolBody } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
-import { useWorksheet } from '@/hooks/use-worksheet';
+import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
-const HEADLINE = ['rawKg', 'heats'];
+const HEADLINE = ['rawKg', 'heats', 'billets'];
 const TILES: Record<string, TileLook> = {
+  rawKg: { icon: Weight, tone: 'copper' },
+  heats: { icon: Flame, tone: 'copper' },
   moulds: { icon: Cylinder, tone: 'copper' },
   billets: { icon: Layers, tone: 'copper' },
   metres: { icon: Ruler, tone: 'brass', alsoIn: ['feet'] },
   yieldPct: { icon: Percent, tone: 'brass' },
 };
 const FOR_THE_FLOOR = ['pressBillets', 'freshKg', 'orderKg'];
+
+function QuoteOrder(): ReactNode {
+  const sheet = useWorksheet(orderModel);
+  if (!useWatch(sheet, ({ outcome }) => !!outcome.rawKg)) return null;
+  return <QuoteButton getSource={() => ({ kind: 'order', inputs: sheet.getState().inputs })} />;
+}
 
 export default function OrderPlanScreen(): ReactNode {
   const sheet = useWorksheet(orderModel);
@@ -49,7 +59,7 @@ export default function OrderPlanScreen(): ReactNode {
             <Remarks remedy={(warning) => <MismatchRemedy warning={warning} />} />
             <FigureTiles tiles={TILES} />
             <FigureLines title="For the floor" ids={FOR_THE_FLOOR} />
-            <QuoteButton getSource={() => ({ kind: 'order', inputs: sheet.getState().inputs })} />
+            <QuoteOrder />
           </>
         }
       />

@@ -16,13 +16,9 @@ const PRICES = ['pricePerKg', 'pricePerM', 'pricePerPiece', 'subtotal', 'tax', '
 const COSTS = ['metalKg', 'scrapKg', 'grossCost', 'scrapCredit', 'netCost', 'conversionCost', 'margin'];
 const WORDS = { mono: false, inputMode: 'text', maxLength: 120 } as const;
 
-/** The price by which the goods are sold. */
+/** The price by which the goods are sold, and the total. */
 function PriceReadout(): ReactNode {
-  return (
-    <Readout
-      ids={useWatch(useWorksheet(quoteModel), ({ outcome }) => outcome.prices.slice(0, 1).map(({ id }) => id))}
-    />
-  );
+  return <Readout ids={useWatch(useWorksheet(quoteModel), ({ outcome }) => [outcome.prices[0]?.id ?? '', 'total'])} />;
 }
 
 export default function QuoteScreen(): ReactNode {

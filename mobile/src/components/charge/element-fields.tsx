@@ -17,8 +17,8 @@ import { useTextWidth } from '@/hooks/use-text-width';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
 const KINDS = {
-  bath: { elementsOf: bathFieldElements, name: 'in the bath' },
-  burnOff: { elementsOf: burnOffElements, name: 'burn-off' },
+  bath: { elementsOf: bathFieldElements, name: 'in the bath', empty: '' },
+  burnOff: { elementsOf: burnOffElements, name: 'burn-off', empty: '0' },
 };
 type Kind = keyof typeof KINDS;
 
@@ -47,7 +47,7 @@ function PercentGrid({ kind }: { kind: Kind }): ReactNode {
             field={chargeField(kind, element)}
             label={`${element} ${KINDS[kind].name}`}
             hideLabel
-            placeholder={element === rest ? 'Rest' : undefined}
+            placeholder={element === rest ? 'Rest' : KINDS[kind].empty}
           />
         </View>
       ))}
@@ -91,7 +91,8 @@ const ALLOWANCES = (
 export function AllowanceFields(): ReactNode {
   const hint = useWatch(
     useWorksheet(chargeModel),
-    ({ inputs }) => `Margin ${inputs.rawEntries.margin || 0} · Burn-off ${typedText(inputs, 'burnOff') || 'none'}`,
+    ({ inputs }) =>
+      `Margin ${inputs.rawEntries.margin?.replace('%', '') || 0} % · Burn-off ${typedText(inputs, 'burnOff') || 'none'}`,
   );
   return (
     <Fold title="Margin, burn-off and currency" hint={hint}>

@@ -43,7 +43,7 @@ export function HeatFields(): ReactNode {
       {job === 'charge' ? (
         <Columns>
           {grade}
-          <EntryField field="heatKg" label="Heat weight" unit="kg" />
+          <EntryField field="heatKg" label="Heat weight" unit="kg" hint="After burn-off" />
         </Columns>
       ) : (
         <>
