@@ -45,6 +45,7 @@ export const drawingResultSchema = anyResult.extend({
     .object({
       shape: z.enum(['round', 'hex', 'square', 'flat', 'L', 'T', 'bulb', 'hinge']),
       hollow: z.boolean(),
+      bore: z.enum(['round', 'same']).optional(),
       dims: z.record(z.string(), z.number().nonnegative()),
     })
     .optional(),

@@ -1,14 +1,20 @@
 import type { Point } from '@billetwise/core';
+import type { Box } from '../raster/box';
 import type { PrintedNumber } from '../text/numbers';
 
 export type Axis = 'x' | 'y';
 export const AXES: readonly Axis[] = ['x', 'y'];
 
-/** A stretch of the page that may be dimensioned: from `from` to `to` along its axis, at `level` on the other. */
-export interface Stretch {
+/** From one place to a higher one along an axis. */
+export interface Extent {
   axis: Axis;
   from: number;
   to: number;
+}
+
+/** An extent that may be dimensioned. */
+export interface Stretch extends Extent {
+  /** Where its line lies on the other axis. */
   level: number;
   /** How much longer or shorter it may be, for the width of the strokes at its ends. */
   slackPx: number;
@@ -28,9 +34,24 @@ export interface Span extends Stretch {
 
 export const lengthOf = ({ from, to }: Pick<Stretch, 'from' | 'to'>): number => to - from;
 
+export const middleOf = ({ from, to }: Pick<Extent, 'from' | 'to'>): number => (from + to) / 2;
+
+export const otherAxis = (axis: Axis): Axis => (axis === 'x' ? 'y' : 'x');
+
 export const isMarked = ({ ends }: Stretch): boolean => ends !== 'plain' && ends !== 'gap';
 
+export function perAxis<T>(value: (axis: Axis) => T): Record<Axis, T> {
+  return { x: value('x'), y: value('y') };
+}
+
+export function extentOf(box: Box, axis: Axis): Extent {
+  return axis === 'x' ? { axis, from: box.left, to: box.right } : { axis, from: box.top, to: box.bottom };
+}
+
+export function pointAt(axis: Axis, position: number, level: number): Point {
+  return axis === 'x' ? { x: position, y: level } : { x: level, y: position };
+}
+
 export function endPoints({ axis, from, to, level }: Stretch): [Point, Point] {
-  const at = (position: number): Point => (axis === 'x' ? { x: position, y: level } : { x: level, y: position });
-  return [at(from), at(to)];
+  return [pointAt(axis, from, level), pointAt(axis, to, level)];
 }

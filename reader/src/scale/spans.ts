@@ -14,6 +14,8 @@ export interface Dimensioning {
   lines: Record<Axis, Line[]>;
   /** The usual height of a digit. */
   textPx: number;
+  /** The usual width of a dimension line. */
+  thinPx: number;
 }
 
 /** In text heights: how far a number stands from its line, from the end of its line, and at the end of a leader. */
@@ -34,6 +36,7 @@ const END_WEIGHTS: Record<Stretch['ends'], number> = {
 const BRACKET_WEIGHT = 0.75;
 const LEADER_WEIGHT = 0.3;
 const LEAST_STRONG_WEIGHT = 0.5;
+const USUAL_THIN_PX = 3;
 
 const boxAlong = (axis: Axis, { word }: PrintedNumber): Box => (axis === 'x' ? word.box : transposeBox(word.box));
 
@@ -118,5 +121,7 @@ export function findSpans(ink: Mask, numbers: PrintedNumber[]): Dimensioning {
       if (gap) spans.push({ ...gap, number, weight: END_WEIGHTS.gap / (claimed.has(number) ? 2 : 1), isStrong: false });
     }
   }
-  return { spans, dimensionLines, lines, textPx };
+  const thinPx =
+    median(spans.filter(({ isStrong }) => isStrong).map(({ thicknessPx }) => thicknessPx)) || USUAL_THIN_PX;
+  return { spans, dimensionLines, lines, textPx, thinPx };
 }

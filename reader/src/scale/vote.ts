@@ -6,16 +6,16 @@ import { AXES, type Axis, lengthOf, type Span } from './span';
 export type Scale = Record<Axis, number>;
 
 /** A number that agrees with a scale: on this span, read as this value. */
-export interface Match {
-  span: Span;
+export interface Match<S extends Span = Span> {
+  span: S;
   value: number;
   score: number;
 }
 
-export interface Vote {
+export interface Vote<S extends Span = Span> {
   scale: Scale;
   /** The best first. */
-  matches: Match[];
+  matches: Match<S>[];
   score: number;
 }
 
@@ -42,8 +42,8 @@ export function tolerancePx(span: Span): number {
 const valuesOf = ({ value, alternatives }: PrintedNumber): number[] => [value, ...alternatives];
 
 /** Each number votes once, on its best span that agrees. */
-export function countVotes(spans: Span[], scale: Scale): Vote {
-  const best = new Map<PrintedNumber, Match>();
+export function countVotes<S extends Span>(spans: S[], scale: Scale): Vote<S> {
+  const best = new Map<PrintedNumber, Match<S>>();
   for (const span of spans) {
     const { number } = span;
     for (const value of valuesOf(number)) {
@@ -76,7 +76,7 @@ function fitScale({ matches }: Vote, isPhoto: boolean): Scale {
 }
 
 /** The scales that the numbers support, the best first, each on evidence of its own. */
-export function voteScale(spans: Span[], isPhoto: boolean): Vote[] {
+export function voteScale<S extends Span>(spans: S[], isPhoto: boolean): Vote<S>[] {
   const proposals = spans
     .toSorted((a, b) => b.weight - a.weight)
     .slice(0, MOST_PROPOSERS)
@@ -97,7 +97,7 @@ export function voteScale(spans: Span[], isPhoto: boolean): Vote[] {
     return refitted.matches.length >= rough.matches.length ? refitted : rough;
   });
 
-  const distinct: Vote[] = [];
+  const distinct: Vote<S>[] = [];
   for (const vote of votes.sort((a, b) => b.score - a.score)) {
     const repeats = (other: Vote): boolean =>
       AXES.every((axis) => ratio(vote.scale[axis], other.scale[axis]) < SAME_SCALE) ||

@@ -44,6 +44,8 @@ const TALLEST_ONE = 1.15;
 const isDash = ({ box, area }: Component): boolean =>
   ratio(boxWidth(box), boxHeight(box)) > DASH_SLIMNESS || area < longSide(box);
 
+const isSlight = (piece: Component): boolean => isDash(piece) || piece.area < LEAST_COVER * boxArea(piece.box);
+
 function isMarkOf(mark: Box, row: Box): boolean {
   const height = boxHeight(row);
   const { y } = boxCentre(mark);
@@ -77,9 +79,12 @@ function rowsAlong(angleDeg: 0 | -90, glyphs: Component[], pieces: Component[]):
   const boxes = all.map(({ box }) => box);
   const upright = glyphs
     .map(level)
-    .filter(({ box }) => boxHeight(box) >= SMALLEST_GLYPH_PX && boxWidth(box) <= WIDEST_GLYPH * boxHeight(box));
+    .filter(
+      ({ piece, box }) =>
+        boxHeight(box) >= SMALLEST_GLYPH_PX && boxWidth(box) <= (isSlight(piece) ? 0.8 : WIDEST_GLYPH) * boxHeight(box),
+    );
   const towers = (a: (typeof all)[0], b: (typeof all)[0]): boolean =>
-    isDash(a.piece) && boxHeight(a.box) > TALLEST_ONE * boxHeight(b.box);
+    isSlight(a.piece) && boxHeight(a.box) > TALLEST_ONE * boxHeight(b.box);
   return cluster(upright, (a, b) => follows(a.box, b.box, boxes) && !towers(a, b) && !towers(b, a))
     .filter((row) => row.length > 1 || boxHeight(row[0].box) >= 0.6 * boxWidth(row[0].box))
     .map((row) => {
@@ -119,14 +124,12 @@ export function findGlyphRows({ width, height, components }: Labelled): GlyphRow
     ({ box, area }) => area > 2 && longSide(box) <= LARGEST_GLYPH_SHARE * Math.max(width, height),
   );
   if (pieces.length > MOST_PIECES) return [];
-  const glyphs = pieces.filter(
-    ({ box, area }) => longSide(box) >= SMALLEST_GLYPH_PX && area >= LEAST_COVER * boxArea(box),
-  );
+  const glyphs = pieces.filter(({ box }) => longSide(box) >= SMALLEST_GLYPH_PX);
   // Digits are taller than they are wide.
   const likelihood = (row: GlyphRow): number =>
     row.glyphs.length +
     row.glyphs.filter(({ box }) => boxHeight(box) > boxWidth(box) === Math.abs(row.angleDeg) < 45).length;
   return [...rowsAlong(0, glyphs, pieces), ...rowsAlong(-90, glyphs, pieces), ...slopingRows(glyphs, pieces)]
-    .filter((row) => !row.glyphs.every(isDash))
+    .filter((row) => !row.glyphs.every(isSlight))
     .sort((a, b) => likelihood(b) - likelihood(a));
 }

@@ -1,3 +1,4 @@
+import { findPhrases, joinWords } from './phrases';
 import type { Word } from './word';
 
 export type PrintedUnit = 'mm' | 'cm' | 'm' | 'inch';
@@ -31,12 +32,15 @@ const COUNT = String.raw`(?:\d{1,2}\s?[x×-]\s?(?=[ØøΦφRM])|\d{1,2}[x×]\s)`
 const PREFIX = String.raw`(?:[ØøΦφRM]|dia\.?|[oi]\.?d\.?|sw|a\/?f|hex|sq|wall|[a-z]{1,2}\d?\s?(?==))\s?=?`;
 const DIGITS = String.raw`(?:\d+[ -])?\d+\/\d+|\d*[.,]\s?\d+|\d+`;
 const UNIT = String.raw`m\s?m|cm|m|in(?:ch(?:es)?)?|["″”]|''?`;
-const TOLERANCE = String.raw`(?:[±+]|\s-)[\d.,/+ -]*|[hH]\d{1,2}|(?<=M[\d.,]+)\s?[x×]\s?[\d.,]+`;
-const SUFFIX = String.raw`typ\w*|ref|max|min|nom|dia|[oi]\.?d|a\/?f|hex|sq|wall|thk|thick|r|rad|\(?\d+\s?(?:x|pl\w*)\)?|\[.*|\(.*`;
+const TOLERANCE = String.raw`(?:[±+]|\s-)[\d.,/+ -]*|[f-kmnp]s?\d{1,2}(?:\/[a-z]\d{1,2})?|(?<=M[\d.,]+)\s?[x×]\s?[\d.,]+`;
+const SUFFIX = String.raw`typ\w*|thru.*|ref|max|min|nom|dia|[oi]\.?d|a\/?f|hex|sq|wall|thk|thick|r|rad|\(?\d+\s?(?:x|pl\w*)\)?|\[.*|\(.*`;
 const SIZE = new RegExp(
   `^${COUNT}?(?:${PREFIX})?\\s?(${DIGITS})\\s?(${UNIT})?\\.?\\s?(?:${TOLERANCE})?\\s?(?:${SUFFIX})?\\.?$`,
   'i',
 );
+
+const NOTE_BEFORE = /(?:no|nr|rev|scale|fig|figure|page|sheet|qty)[.:]?$/i;
+const NOTE_AFTER = /^(?:[kK][gN]|lb|deg|[cm]m[2-4²]|sq\.? ?[mi])/;
 
 function unitOf(mark: string | undefined): PrintedUnit | undefined {
   const name = mark?.toLowerCase().replace(' ', '');
@@ -67,17 +71,28 @@ function parse(reading: string): Pick<PrintedNumber, 'value' | 'kind' | 'unit' |
   return { value, digits, unit: unitOf(mark), kind: KINDS.find(([, sign]) => sign.test(bare))?.[0] ?? 'length' };
 }
 
+/** "1" and "3/8" are one size. The number in "0.539 kg/m" or "No. 4471" is none. */
+function sizesIn(phrase: Word[]): Word[] {
+  const whole = joinWords(phrase);
+  if (phrase.length > 1 && parse(whole.text)) return [whole];
+  return phrase.filter(
+    (_, i) => !NOTE_BEFORE.test(phrase[i - 1]?.text ?? '') && !NOTE_AFTER.test(phrase[i + 1]?.text ?? ''),
+  );
+}
+
 /** The words that are sizes. Angles, ratios, weights, part numbers and bracketed second units are not. */
 export function findNumbers(words: Word[]): PrintedNumber[] {
-  return words.flatMap((word) => {
-    const [own, rival] = [word.text, word.rival ?? ''].map(parse);
-    const size = own ?? (/[°[\]]|[a-z]{3}/i.test(word.text) ? undefined : rival);
-    if (!size) return [];
-    const isSure = size === own && word.isWhole && word.confidence >= SURE;
-    const others = [rival?.value ?? size.value];
-    // A line through a number can hide its decimal point.
-    if (!isSure && /^\d{2,}$/.test(size.digits)) others.push(size.value / 10, size.value / 100);
-    if (word.angleDeg !== 0 && /^[69]$/.test(size.digits)) others.push(15 - size.value);
-    return [{ ...size, alternatives: others.filter((value) => value !== size.value), isSure, word }];
-  });
+  return findPhrases(words)
+    .flatMap(sizesIn)
+    .flatMap((word) => {
+      const [own, rival] = [word.text, word.rival ?? ''].map(parse);
+      const size = own ?? (/[°[\]]|[a-z]{3}/i.test(word.text) ? undefined : rival);
+      if (!size) return [];
+      const isSure = size === own && word.isWhole && word.confidence >= SURE;
+      const others = [rival?.value ?? size.value];
+      // A line through a number can hide its decimal point.
+      if (!isSure && /^\d{2,}$/.test(size.digits)) others.push(size.value / 10, size.value / 100);
+      if (word.angleDeg !== 0 && /^[69]$/.test(size.digits)) others.push(15 - size.value);
+      return [{ ...size, alternatives: others.filter((value) => value !== size.value), isSure, word }];
+    });
 }

@@ -14,6 +14,7 @@ const MARGIN = 0.22;
 const FRINGE_PX = 2;
 /** The two openings of an 8 are one above the other, within the lean of italics. Those of a Ø lean further. */
 const DIAMETER_LEAN = 0.55;
+const WIDEST_ZERO = 0.7;
 
 function turn({ x, y }: Point, angleDeg: number): Point {
   const angle = (angleDeg * Math.PI) / 180;
@@ -75,11 +76,11 @@ export async function readRow(grey: Grey, ink: Labelled, row: GlyphRow): Promise
     .map((piece) => ({ piece, box: levelBox(ink, piece, angleDeg) }))
     .sort((a, b) => a.box.left - b.box.left);
   const marks = row.marks.map((piece) => levelBox(ink, piece, angleDeg));
-  // A slashed zero looks the same, but can only lead a number when a point follows it.
-  const isDiameter =
-    glyphs.length > 1 &&
-    !marks.some((mark) => mark.left > boxCentre(glyphs[0].box).x && mark.right < boxCentre(glyphs[1].box).x) &&
-    isDiameterSign(grey, ink, glyphs[0].piece, angleDeg);
+  // A slashed zero looks the same, but is narrow, and can only lead a number when a point follows it.
+  const mayBeZero = ([{ box }, next]: typeof glyphs): boolean =>
+    boxWidth(box) < WIDEST_ZERO * boxHeight(box) &&
+    marks.some((mark) => mark.left > boxCentre(box).x && mark.right < boxCentre(next.box).x);
+  const isDiameter = glyphs.length > 1 && !mayBeZero(glyphs) && isDiameterSign(grey, ink, glyphs[0].piece, angleDeg);
   if (isDiameter) glyphs.shift();
 
   const boxes = glyphs.map((glyph) => glyph.box);

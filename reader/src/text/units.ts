@@ -32,16 +32,16 @@ function fromBrackets(numbers: PrintedNumber[], notes: string): PrintedUnit | un
 
 function fromNotes(notes: string): PrintedUnit | undefined {
   const isInch = /inch|UN[CF]\b/i.test(notes);
-  const isMetric = /millimet|\bmm\b|inmm/i.test(notes);
+  const isMetric = /imet[er]|\bmm\b|inmm/i.test(notes);
   if (isInch !== isMetric) return isInch ? 'inch' : 'mm';
   return !isInch && /\bcm\b(?![²2-4])/.test(notes) ? 'cm' : undefined;
 }
 
-/** Inch drawings use fractions, drop the leading zero and run to three places. Metric ones may use a comma. */
+/** Inch drawings use fractions, drop the leading zero and run to three places. Metric ones may use a comma or an M thread. */
 function fromSpelling(numbers: PrintedNumber[], areSmall: boolean): PrintedUnit | undefined {
   const count = (spelling: RegExp): number => numbers.filter(({ digits }) => spelling.test(digits)).length;
   if (count(areSmall ? /^\.\d\d|\/|\.\d{3}$/ : /^\.\d\d|\//) >= Math.max(1, Math.min(2, numbers.length))) return 'inch';
-  return count(/\d,\d/) >= 2 ? 'mm' : undefined;
+  return count(/\d,\d/) >= 2 || numbers.some(({ kind }) => kind === 'thread') ? 'mm' : undefined;
 }
 
 /** Pass the numbers that turned out to be sizes, so that a part number or a date has no say. */

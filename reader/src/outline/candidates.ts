@@ -1,0 +1,31 @@
+import type { Page } from '../page/page';
+import { THICKEST_STROKE_PX } from '../scale/lines';
+import type { Dimensioning } from '../scale/spans';
+import type { PrintedNumber } from '../text/numbers';
+import type { Candidate } from './candidate';
+import { bodiesOf, bodyCandidate, findFaces } from './faces';
+import { hatchedFaces } from './hatched';
+import { outlinedBodies } from './outlined';
+import { solidCandidates } from './solid';
+import { isPenLine } from './pen-line';
+import { tintedCandidates } from './tinted';
+
+/** Bounds the time on a crowded sheet. */
+const MOST_OUTLINED = 10;
+
+/** Every reading of the page, with its text erased, as a section. No one method covers every style. */
+export function findCandidates(page: Page, dimensioning: Dimensioning, numbers: PrintedNumber[]): Candidate[] {
+  const { textPx, thinPx } = dimensioning;
+  const faces = findFaces(page);
+  return [
+    ...solidCandidates(page, thinPx, textPx).filter((candidate) => !isPenLine(candidate, dimensioning)),
+    ...tintedCandidates(page, textPx),
+    ...bodiesOf(faces, hatchedFaces(faces), textPx).flatMap((body) =>
+      bodyCandidate('hatched', page, faces, body, textPx),
+    ),
+    ...outlinedBodies(faces, dimensioning, numbers)
+      .slice(0, MOST_OUTLINED)
+      .flatMap((body) => bodyCandidate('outlined', page, faces, body, textPx))
+      .filter(({ strokePx }) => strokePx <= 1.5 * THICKEST_STROKE_PX),
+  ];
+}

@@ -1,0 +1,97 @@
+import type { Component } from '../raster/components';
+import { Groups } from '../raster/groups';
+import { type Mask, valueAt } from '../raster/raster';
+import { sumOf } from '../raster/statistics';
+import { isMarked } from '../scale/span';
+import type { Dimensioning } from '../scale/spans';
+import type { PrintedNumber } from '../text/numbers';
+import { cutThrough, looseLines } from './annotation';
+import { bodiesOf, type Border, type Faces } from './faces';
+
+/** What a pixel of border says for metal on one side and air on the other. A bend is the outline's own mark. */
+const EVIDENCE = { bent: { firm: 1, loose: 0.35 }, straight: { firm: 0.25, loose: -0.1 } };
+/** An outline pen is at least this much heavier than the next lighter one. */
+const HEAVIER = 1.25;
+/** A shorter border is mostly junction, and shows no pen. */
+const SHORTEST_BORDER_PX = 14;
+const MOST_PENS = 3;
+const MOST_ROUNDS = 8;
+
+/** The weights that part one pen from the next, after 0, which keeps every line. */
+function penLimits(borders: Border[]): number[] {
+  const weights = borders
+    .filter(({ points }) => points.length >= SHORTEST_BORDER_PX)
+    .map(({ weightPx }) => weightPx)
+    .sort((a, b) => a - b);
+  const steps = weights
+    .slice(1)
+    .map((weight, i) => ({ rise: weight / weights[i], limit: Math.sqrt(weight * weights[i]) }));
+  return [
+    0,
+    ...steps
+      .filter(({ rise }) => rise >= HEAVIER)
+      .sort((a, b) => b.rise - a.rise)
+      .slice(0, MOST_PENS)
+      .map(({ limit }) => limit),
+  ];
+}
+
+function evidenceOf({ points, angleDeg }: Border, loose: Mask): number {
+  const worth = angleDeg === undefined ? EVIDENCE.bent : EVIDENCE.straight;
+  return sumOf(points, ({ x, y }) => (valueAt(loose, x, y) ? worth.loose : worth.firm));
+}
+
+/** Calls each face metal or air so that as much evidence as possible lies between the two: a greedy maximum cut. */
+function metalFaces(faces: Faces, groups: Groups, evidence: number[]): Set<number> {
+  const count = faces.components.length + 1;
+  const links = Array.from({ length: count }, () => new Map<number, number>());
+  faces.borders.forEach(({ between }, i) => {
+    const [a, b] = between.map((face) => groups.rootOf(face));
+    if (a === b) return;
+    const gain = (links[a].get(b) ?? 0) + evidence[i];
+    links[a].set(b, gain);
+    links[b].set(a, gain);
+  });
+
+  // Member 2n stands for "n is air" and 2n + 1 for "n is metal". Joined members are true together.
+  const truths = new Groups(2 * count);
+  const pairs = links.flatMap((others, a) => [...others].filter(([b]) => a < b).map(([b, gain]) => ({ a, b, gain })));
+  for (const { a, b, gain } of pairs.sort((p, q) => Math.abs(q.gain) - Math.abs(p.gain))) {
+    const differ = Number(gain > 0);
+    if (truths.rootOf(2 * a) === truths.rootOf(2 * b + 1 - differ)) continue;
+    truths.join(2 * a, 2 * b + differ);
+    truths.join(2 * a + 1, 2 * b + 1 - differ);
+  }
+  const isMetal = links.map((_, face) => truths.rootOf(2 * face + 1) === 0);
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    for (let face = 1; face < count; face++) {
+      if (sumOf([...links[face]], ([other, gain]) => (isMetal[other] === isMetal[face] ? gain : -gain)) > 0)
+        isMetal[face] = !isMetal[face];
+    }
+  }
+  return new Set([...links.keys()].filter((face) => isMetal[groups.rootOf(face)]));
+}
+
+/** Sections drawn as a bare outline, for each pen that might be the outline's. The heaviest pen's come first. */
+export function outlinedBodies(
+  faces: Faces,
+  { spans, dimensionLines, lines, textPx }: Dimensioning,
+  numbers: PrintedNumber[],
+): Component[][] {
+  const strong = spans.filter(({ isStrong }) => isStrong);
+  // A bare bracket may be an edge with its length written beside it, and a barb may pass for an arrowhead.
+  const cuttings = [[...strong, ...dimensionLines], strong, strong.filter(isMarked)].map((cut) => {
+    const loose = looseLines(faces, cutThrough(faces, cut, numbers), lines);
+    return { cut, evidence: faces.borders.map((border) => evidenceOf(border, loose)) };
+  });
+  const bodies = penLimits(faces.borders)
+    .sort((a, b) => b - a)
+    .flatMap((limit) =>
+      cuttings.flatMap(({ cut, evidence }) => {
+        const groups = cutThrough(faces, cut, numbers);
+        for (const { between, weightPx } of faces.borders) if (weightPx < limit) groups.join(...between);
+        return bodiesOf(faces, metalFaces(faces, groups, evidence), textPx);
+      }),
+    );
+  return [...new Map(bodies.map((body) => [body.map(({ label }) => label).join(), body])).values()];
+}
