@@ -73,6 +73,7 @@ function partsPerBar({ cut }: Batch): Figure | undefined {
     label: 'Parts per bar',
     value: cut.partsPerBar,
     unit: '',
+    hint: 'After the remnant',
     format: formatCount,
     words: '(bar length − remnant) ÷ cut length, rounded down',
     numbers: () => `(${term(cut.barLengthMm)} mm − ${term(cut.remnantMm)} mm) ÷ ${term(cut.cutLengthMm)} mm`,

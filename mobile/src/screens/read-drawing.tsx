@@ -9,6 +9,7 @@ import { CrossChecks, SizesRead } from '@/components/drawing/printed-figures';
 import { ReadingBanner } from '@/components/drawing/reading-banner';
 import { SectionPreview } from '@/components/drawing/section-preview';
 import { MaterialField } from '@/components/materials/material-field';
+import { Page } from '@/components/patterns/page';
 import { HollowControls } from '@/components/section/hollow-controls';
 import { ShapePicker } from '@/components/section/shape-picker';
 import { SizeFields } from '@/components/section/size-fields';
@@ -37,9 +38,9 @@ function DrawingPage(): ReactNode {
   const started = useWatch(useWorksheet(drawingModel), ({ unsaved, opened }) => unsaved || !!opened);
   if (!started) {
     return (
-      <ToolPage>
+      <Page title="Read Drawing">
         <DrawingStart />
-      </ToolPage>
+      </Page>
     );
   }
   return (

@@ -48,6 +48,7 @@ export function useTouches(touches: Touches): ComposedGesture {
     const pan = Gesture.Pan()
       .minDistance(DRAG_FROM_PX)
       .maxPointers(1)
+      .withTestId('canvas-drag')
       .onTouchesDown(({ changedTouches }, gesture) => {
         'worklet';
         const { x, y } = changedTouches[0];

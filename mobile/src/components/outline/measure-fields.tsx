@@ -49,7 +49,7 @@ function MeasureField({ measure, editing: { tracing, change }, unit }: Props & {
       unit={UNIT_MARK[unit]}
       // Number pads have no minus sign either.
       fractions={unit === 'inch' || signed}
-      selectTextOnFocus
+      selectTextOnFocus={valueMm !== undefined}
       value={
         typing?.text ?? (valueMm === undefined ? '' : formatPlain(roundTo(fromMm(valueMm, unit), SHOWN_DECIMALS[unit])))
       }

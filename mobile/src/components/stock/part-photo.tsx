@@ -54,7 +54,10 @@ export const PartPhoto = memo(function PartPhoto({ photo, box, known }: Props): 
           <Path testID="part-box" d={pen.rings([boxCorners(shown)])} fill={colors.tick} fillOpacity={0.12} />
           {known && <Path d={pen.line(measured)} stroke={colors.page} strokeWidth={4} />}
           {known && <Path d={pen.line(measured)} stroke={PAPER} strokeDasharray="6 4" />}
-          {known && <Path d={handles.map((handle) => pen.dots([handle], 6)).join('')} fill={PAPER} />}
+          {known &&
+            handles.map((handle, side) => (
+              <Path key={side} testID="box-handle" d={pen.dots([handle], 6)} fill={PAPER} />
+            ))}
         </G>
       )}
     </ZoomCanvas>

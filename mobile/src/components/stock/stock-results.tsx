@@ -16,9 +16,8 @@ import { Remarks } from '@/components/worksheet/remarks';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import { BarPicture } from './bar-picture';
 
-const TILES: Record<string, TileLook> = {
-  cutLengthMm: { icon: Scissors },
-  totalLengthM: { icon: Ruler },
+const LENGTHS: Record<string, TileLook> = { cutLengthMm: { icon: Scissors }, totalLengthM: { icon: Ruler } };
+const METAL: Record<string, TileLook> = {
   totalKg: { icon: Weight, tone: 'brass' },
   partsPerBar: { icon: Tally4, tone: 'brass' },
 };
@@ -61,7 +60,8 @@ export function StockResults(): ReactNode {
     <>
       <Remarks />
       <Stock />
-      <FigureTiles tiles={TILES} />
+      <FigureTiles tiles={LENGTHS} />
+      <FigureTiles tiles={METAL} />
       <BarPicture />
       <FigureLines ids={LINES} />
       <NextSteps />

@@ -11,7 +11,7 @@ export function cardStyle(fontPx: number, metal: 'brass' | 'copper' = 'brass'): 
     * { margin: 0; box-sizing: border-box; }
     body {
       font: ${fontPx}px/1.35 Inter, -apple-system, Roboto, "Segoe UI", Arial, sans-serif;
-      color: ${colors.page}; overflow-wrap: break-word; -webkit-text-size-adjust: none;
+      color: ${colors.page}; padding: 0 1px; overflow-wrap: break-word; -webkit-text-size-adjust: none;
     }
     header { display: flex; align-items: center; gap: .6em; padding-bottom: .8em; border-bottom: 2px solid; }
     header svg { width: 2.8em; height: 2.8em; }
@@ -24,7 +24,7 @@ export function cardStyle(fontPx: number, metal: 'brass' | 'copper' = 'brass'): 
     .drawings { display: flex; height: 17.8em; margin-top: 1.2em; border: 1px solid var(--rule); }
     figure { flex: 1; min-width: 0; text-align: center; }
     figure + figure { border-left: 1px solid var(--rule); }
-    figure svg { display: block; width: 100%; height: 15.8em; fill: currentColor; fill-rule: evenodd; stroke-linejoin: round; }
+    figure svg { display: block; width: 100%; height: 15em; margin-top: .7em; fill: currentColor; fill-rule: evenodd; stroke-linejoin: round; }
     figure text { font: ${DRAWING_FONT_SIZE}px var(--mono); text-anchor: middle; }
     .metal { fill: ${colors[metal]}; stroke: currentColor; }
     .misfit { fill: ${colors.error}; fill-opacity: .7; stroke: #a3231a; }
@@ -39,8 +39,9 @@ export function cardStyle(fontPx: number, metal: 'brass' | 'copper' = 'brass'): 
     table { width: 100%; border-collapse: collapse; }
     th, td { font-weight: normal; text-align: left; vertical-align: top; }
     th + th, td + td { padding-left: 1.2em; }
+    .short { white-space: nowrap; }
     dd, .number { text-align: right; }
     dd, td.number { font: .95em/1.42 var(--mono); }
-    .results dd { font-weight: bold; }
+    section + section dd { font-weight: bold; }
     dt, th, figcaption, .subject { color: var(--quiet); }`;
 }

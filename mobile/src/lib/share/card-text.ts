@@ -2,18 +2,14 @@ import { figureText, type SummaryTable } from '@billetwise/core';
 import { APP_NAME } from '../brand';
 import { cardDate, cardHeading, cardSubject, type Card } from './card';
 
-/** A chat's font is proportional and its lines wrap, so each row names its columns. */
-function tableLines({ columns, rows }: SummaryTable): string[] {
-  return rows.map(([first, ...cells]) => {
-    const named = cells.flatMap((cell, i) =>
-      cell ? [cells.length > 1 ? `${columns[i + 1]} ${cell}`.trim() : cell] : [],
-    );
-    return named.length > 0 ? `${first}: ${named.join(' · ')}` : first;
-  });
-}
-
 function titled(title: string, lines: string[]): string[] {
   return lines.length > 0 ? [title, ...lines.map((line) => `• ${line}`)] : [];
+}
+
+/** A chat's font is proportional and its lines wrap, so columns are parted by bars and not lined up. */
+function tableLines({ title, columns, rows }: SummaryTable): string[] {
+  const line = (cells: string[]): string => cells.map((cell) => cell || '–').join(' | ');
+  return titled(`${title} (${line(columns)})`, rows.map(line));
 }
 
 /** The card as a chat message. */
@@ -30,7 +26,7 @@ export function cardText(card: Card): string {
       'Inputs',
       inputs.map(({ label, text }) => `${label}: ${text}`),
     ),
-    ...tables.map((table) => titled(table.title, tableLines(table))),
+    ...tables.map(tableLines),
     [`${APP_NAME} · ${cardHeading(card)} · ${cardDate(card)}`],
   ];
   return blocks.flatMap((lines) => lines.join('\n') || []).join('\n\n');

@@ -26,7 +26,7 @@ test('the text is ready for a chat', () => {
     'Warnings\n• Check Mix 2',
     'Results\n• Charge: 976.30 kg',
     'Inputs\n• Alloy: Mix 2',
-    'Losses\n• Mix 2: Loss 29 kg',
+    'Losses (Step | Loss | Scrap)\n• Mix 2 | 29 kg | –',
     'Billetwise · Job card · Foundry · 8 Jan 2027',
   ]);
 });
