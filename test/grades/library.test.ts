@@ -109,6 +109,11 @@ describe('the material form', () => {
     });
   });
 
+  test('figures left behind in a remainder’s row are ignored', () => {
+    const composition = [{ element: 'Zn', min: '30', max: '?', isRemainder: true, includes: '', minIncludes: '' }];
+    expect(submit({ composition }, grade('C36000')).data!.composition).toEqual([{ element: 'Zn', isRemainder: true }]);
+  });
+
   test('each refusal names its field', () => {
     const { error } = submit({ density: '8500', liquidusC: 'hot' });
     expect(error!.issues.map(({ path }) => path.join())).toEqual(['designation', 'density', 'liquidusC']);

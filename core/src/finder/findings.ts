@@ -36,7 +36,7 @@ export function finderResults(inputs: FinderInputs, alloys: readonly Alloy[]): F
 
 function verdictLine(check: GradeCheck): VerdictLine {
   const { failures, warnings, extent, cautions } = checkNotes(check);
-  const reasons = [failures, check.doubts, extent.slice(0, 1)].find((parts) => parts.length > 0) ?? [];
+  const reasons = [failures, check.doubts, extent].find((parts) => parts.length > 0) ?? [];
   return {
     designation: check.alloy.designation,
     verdict: check.verdict,

@@ -23,6 +23,20 @@ function list(separator: RegExp, tidy: (item: string) => string): z.ZodType<stri
 
 const symbols = list(/[\s,;+]+/, (word) => findElement(word) ?? word);
 
+const typedRow = z.object({
+  element: z.string(),
+  min: percent,
+  max: percent,
+  isRemainder: z.boolean(),
+  includes: symbols,
+  minIncludes: symbols,
+});
+
+/** The form hides a remainder's figures and keeps them, in case it was ticked by mistake. */
+const limitRow = z
+  .transform((row: z.input<typeof typedRow>) => (row.isRemainder ? { ...row, min: '', max: '', minIncludes: '' } : row))
+  .pipe(typedRow);
+
 /** Turns each field's text into its value. The rules on those values are `materialFieldsSchema`'s. */
 const typedSchema = z.object({
   designation: z.string().trim().min(1, 'Enter a name'),
@@ -33,16 +47,7 @@ const typedSchema = z.object({
   family: words,
   group: words,
   form: words,
-  composition: z.array(
-    z.object({
-      element: z.string(),
-      min: percent,
-      max: percent,
-      isRemainder: z.boolean(),
-      includes: symbols,
-      minIncludes: symbols,
-    }),
-  ),
+  composition: z.array(limitRow),
   compositionConfirmed: z.boolean(),
   sumLimits: z.array(z.object({ elements: symbols.transform((found) => found ?? []), min: percent, max: percent })),
   othersMax: percent,

@@ -55,7 +55,7 @@ const Title = memo(function Title({ verdict, title, words }: Headline): ReactNod
 export function VerdictReadout(): ReactNode {
   const { reason, ...headline } = useWatch(useFinder().sheet, ({ inputs, outcome }) => readoutOf(inputs, outcome));
   return (
-    <View role="status" aria-label="Verdict" aria-live="polite" className="min-h-16.5 justify-center gap-0.5 px-4 py-2">
+    <View role="status" aria-label="Verdict" aria-live="polite" className="min-h-21 justify-center gap-0.5 px-4 py-2">
       <Title {...headline} />
       <Text numberOfLines={2}>{reason}</Text>
     </View>

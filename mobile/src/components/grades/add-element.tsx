@@ -9,12 +9,13 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 
 interface Props {
+  label?: string;
   /** The elements that already have a row. */
   listed: readonly string[];
   onAdd: (element: string) => void;
 }
 
-export function AddElement({ listed, onAdd }: Props): ReactNode {
+export function AddElement({ label = 'Add element', listed, onAdd }: Props): ReactNode {
   const [open, setOpen] = useState(false);
 
   function pick(element: string): void {
@@ -25,8 +26,8 @@ export function AddElement({ listed, onAdd }: Props): ReactNode {
 
   return (
     <>
-      <Button label="Add element" icon={Plus} onPress={() => setOpen(true)} />
-      <Sheet tall open={open} title="Add element" onClose={() => setOpen(false)}>
+      <Button label={label} icon={Plus} onPress={() => setOpen(true)} />
+      <Sheet tall open={open} title={label} onClose={() => setOpen(false)}>
         <SheetList
           searchLabel="Symbol or name"
           search={(query) => searchElements(query).filter((element) => query || !listed.includes(element))}

@@ -1,4 +1,5 @@
 import { formatList, isUnconfirmed, limitText, statedLimits, type Alloy, type GradeLimit } from '@billetwise/core';
+import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Panel } from '@/components/ui/panel';
@@ -18,11 +19,13 @@ function place(percent: number): number {
 function Line({ label, text, children }: { label?: string; text?: string; children: ReactNode }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
-      <View className="flex-row justify-between gap-2" style={{ minWidth: useTextWidth(140), maxWidth: '100%' }}>
+      <View className="max-w-full flex-row flex-wrap gap-x-1" style={{ width: useTextWidth(140) }}>
         <Text variant="strong" className="shrink">
           {label}
         </Text>
-        <Text variant="mono">{text}</Text>
+        <Text variant="mono" className="grow text-right">
+          {text}
+        </Text>
       </View>
       <View aria-hidden className="min-w-36 flex-1 flex-row items-center">
         {children}
@@ -32,16 +35,17 @@ function Line({ label, text, children }: { label?: string; text?: string; childr
 }
 
 function LimitLine({ limit, colour }: { limit: GradeLimit; colour: string }): ReactNode {
-  const { min = 0, max = 100, implied } = limit;
+  const { min = 0, max = 100 } = limit;
   return (
     <Line label={limit.label} text={limitText(limit)}>
       {DECADES.map((decade) => (
         <View key={decade} className="h-4 flex-1 border-r border-pressed" />
       ))}
-      <View className="h-2 min-w-0.5 opacity-30" style={{ ...barSpan(0, place(max)), backgroundColor: colour }} />
-      {min > 0 && !implied && (
-        <View className="h-2 min-w-1" style={{ ...barSpan(place(min), place(max)), backgroundColor: colour }} />
-      )}
+      <View className="h-px bg-edge" style={barSpan(0, place(max))} />
+      <View
+        className={cx('h-2 min-w-1', min === 0 && 'opacity-60')}
+        style={{ ...barSpan(place(min), place(max)), backgroundColor: colour }}
+      />
     </Line>
   );
 }

@@ -1,6 +1,6 @@
 import type { MaterialForm } from '@billetwise/core';
 import { useState, type ReactNode } from 'react';
-import { useController, useFieldArray, useFormContext } from 'react-hook-form';
+import { useController, useFieldArray } from 'react-hook-form';
 import { AddElement } from '@/components/grades/add-element';
 import { Columns } from '@/components/patterns/columns';
 import { Checkbox } from '@/components/ui/checkbox';
@@ -22,17 +22,11 @@ function LimitFields({
   showPartners,
   onRemove,
 }: LimitProps): ReactNode {
-  const { setValue } = useFormContext<MaterialForm>();
   const at = `composition.${index}` as const;
   const { field, fieldState } = useController<MaterialForm, `${typeof at}.isRemainder`>({ name: `${at}.isRemainder` });
 
-  function setRemainder(isRemainder: boolean): void {
-    for (const end of ['min', 'max'] as const) setValue(`${at}.${end}`, '', { shouldDirty: true });
-    field.onChange(isRemainder);
-  }
-
   const remainder = (
-    <Checkbox label="Remainder" name={`Remainder: ${element}`} checked={field.value} onChange={setRemainder} />
+    <Checkbox label="Remainder" name={`Remainder: ${element}`} checked={field.value} onChange={field.onChange} />
   );
   return (
     <FormItem title={element} aside={remainder} onRemove={onRemove}>
