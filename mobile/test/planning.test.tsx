@@ -8,7 +8,7 @@ async function fill(entries: Record<string, string>) {
 const shows = (id: string, text: string) =>
   waitFor(() => expect(screen.getAllByTestId(`figure-${id}`)[0]).toHaveTextContent(text));
 
-test('a foundry setup and a section become an order plan, and that a quote', async () => {
+test('an order is planned and quoted, and the solver finds its charge', async () => {
   await startApp('Foundry');
   await fill({
     Capacity: '1000',
@@ -31,10 +31,8 @@ test('a foundry setup and a section become an order plan, and that a quote', asy
   await press('Make a quote');
   await type('Metal price', '600');
   await shows('pricePerKg', '750.00');
-});
 
-test('the solver finds a charge', async () => {
-  await startApp('Charge Mix');
+  await openTool('Charge Mix');
   await press(/^Target grade/);
   await type(/^Search/, 'CW614N');
   await press(/^CW614N/);

@@ -13,7 +13,8 @@ import {
 } from '@billetwise/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { GRADES, shown, typed } from './support';
+import { GRADES } from '../grades/table';
+import { shown, typed } from './support';
 
 const RUNS = 1500;
 

@@ -15,7 +15,8 @@ import {
   type Measurement,
 } from '@billetwise/core';
 import { describe, expect, test } from 'vitest';
-import { grade, GRADES, shown, typed, values } from './support';
+import { grade, GRADES } from '../grades/table';
+import { shown, typed, values } from './support';
 
 const blank = chargeModel.blank('mm');
 const CW614N = grade('CW614N');
@@ -56,7 +57,7 @@ describe('a new charge', () => {
 
   test('names what cannot be met', () => {
     expect(obstacle(removeMetal(HEAT, 'Pb'))).toBe(
-      'Pb at least 2.5 % cannot be met with these metals. Add one that has more Pb.',
+      'Pb at least 2.5 % cannot be met with these metals. Add a metal that has more Pb.',
     );
     expect(obstacle(typed(HEAT, { 'most:Pb': 25.5 }))).toMatch(/^Pb at least 2.6 % .* lower the margin/);
     expect(obstacle(typed(HEAT, { 'most:Zn': 370 }))).toMatch(
@@ -101,6 +102,10 @@ describe('a correction', () => {
     const { addedKg, pourOffKg, totalCost } = values(chargeModel, FAILED);
     expect(addedKg).toBeCloseTo(1000 * (0.34 / 0.27 - 1), 1);
     expect([pourOffKg, totalCost]).toEqual([undefined, undefined]);
+  });
+
+  test('adds no more copper than it must, with no price typed', () => {
+    expect(chargeModel.evaluate(FAILED).plan!.melt.percents.Cu).toBeCloseTo(57.2, 2);
   });
 
   test('pours off the least that lets the additions fit', () => {

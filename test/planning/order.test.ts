@@ -11,7 +11,8 @@ import {
 } from '@billetwise/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { FURNACE, grade, HEX, ORDER, shown, typed, values } from './support';
+import { grade } from '../grades/table';
+import { FURNACE, HEX, ORDER, shown, typed, values } from './support';
 
 const blank = orderModel.blank('mm');
 

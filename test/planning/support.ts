@@ -1,12 +1,4 @@
-import { calculatorModel, foundryModel, orderModel, type Entries, type Grade, type ToolModel } from '@billetwise/core';
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-const TABLE = join(__dirname, '../../backend/data/grades');
-export const GRADES: Grade[] = readdirSync(TABLE)
-  .filter((file) => file.endsWith('.json'))
-  .flatMap((file) => JSON.parse(readFileSync(join(TABLE, file), 'utf8')));
-export const grade = (designation: string) => GRADES.find((some) => some.designation === designation)!;
+import { calculatorModel, foundryModel, orderModel, type Entries, type ToolModel } from '@billetwise/core';
 
 export function typed<I extends Entries>(inputs: I, entries: Record<string, string | number>): I {
   const texts = Object.entries(entries).map(([field, text]) => [field, String(text)]);
@@ -39,3 +31,4 @@ export const ORDER = typed(
   { ...orderModel.blank('mm'), section: { inputs: HEX }, setup: { inputs: FURNACE } },
   { orderKg: 10_000 },
 );
+export { grade, GRADES } from '../grades/table';

@@ -32,9 +32,9 @@ function metalsTable({ request: { blend, priced }, lines }: Plan, currency: stri
 function compositionTable({ check }: Plan): SummaryTable {
   return {
     title: 'Predicted composition',
-    columns: ['Element', '%', 'Limit'],
+    columns: ['Element', 'Limit', '%'],
     rows: check.limits.flatMap(({ limit, found }) =>
-      found?.max ? [[limit.label, formatContent(found.max), limitText(limit)]] : [],
+      found?.max ? [[limit.label, limitText(limit), formatContent(found.max)]] : [],
     ),
   };
 }

@@ -64,5 +64,6 @@ export function* findObstacle(blend: Blend, target: Chemistry, withMargin: Aim[]
   const wanted = unmet.map(
     ({ limit, side }) => `${side === 'min' ? 'more' : 'less'} ${limit.kind === 'others' ? 'of those' : limit.label}`,
   );
-  return `${verdict} with these metals. Add one that has ${wanted.join(' or ')}.`;
+  const bounded = blend.metals.some(({ leastKg, mostKg }) => leastKg > 0 || mostKg < Infinity);
+  return `${verdict} with these metals. ${bounded ? 'Ease a least or a most, or add' : 'Add'} a metal that has ${wanted.join(' or ')}.`;
 }

@@ -40,7 +40,13 @@ export function remainderElement({ target }: ChargeInputs): string | undefined {
   return target && limitTable(target).remainder?.elements[0];
 }
 
-function readMetals(reader: EntryReader, { metals, job }: ChargeInputs): { metals: BlendMetal[]; priced: boolean } {
+/** Makes the lightest additions the cheapest. Among equals, the base metal is preferred to dearer alloying ones. */
+function standInPrice(percents: Percents, inputs: ChargeInputs): number {
+  return 1 - (percents[remainderElement(inputs) ?? 'Zn'] ?? 0) / 1e6;
+}
+
+function readMetals(reader: EntryReader, inputs: ChargeInputs): { metals: BlendMetal[]; priced: boolean } {
+  const { metals, job } = inputs;
   const isCharge = job === 'charge';
   if (metals.length === 0) reader.needed.push('Metals on hand');
   const prices = metals.map(({ id, name }) =>
@@ -52,7 +58,7 @@ function readMetals(reader: EntryReader, { metals, job }: ChargeInputs): { metal
     const leastKg = (isCharge ? reader.number(chargeField('least', id), parseBound) : undefined) ?? 0;
     const mostKg = reader.number(chargeField('most', id), parseBound) ?? Infinity;
     if (leastKg > mostKg) reader.refuse(chargeField('least', id), 'Invalid weight: the least is above the most');
-    return { percents, pricePerKg: priced ? prices[place] : 1, leastKg, mostKg };
+    return { percents, pricePerKg: priced ? prices[place] : standInPrice(percents, inputs), leastKg, mostKg };
   });
   return { metals: blendMetals, priced };
 }

@@ -28,7 +28,7 @@ export function setupFacts({ unit }: FoundryInputs, { setup }: FoundryOutcome): 
   const { capacityKg, moulds, mouldDiaMm, mouldLenMm } = setup;
   const furnace = knownFacts({
     Capacity: capacityKg && `${formatAmount(capacityKg)} kg`,
-    'Mould count': moulds && formatCount(moulds),
+    'Moulds per heat': moulds && formatCount(moulds),
     Mould: cylinderText(mouldDiaMm, mouldLenMm, unit),
   });
   return [...furnace, ...lossFacts(setup)];

@@ -24,6 +24,7 @@ function summarise({ rawEntries }: QuoteInputs, { goods, prices }: QuoteOutcome)
       'Piece length': pieceLength,
       Weight: soldBy === 'kg' ? undefined : `${formatAmount(finishedKg)} kg`,
       Length: soldBy === 'metres' ? undefined : metres && `${formatAmount(metres)} m`,
+      'Unit prices': 'Before tax, rounded',
       Terms: rawEntries.terms?.trim(),
     }),
     results: prices.map(({ working, ...price }) => price),

@@ -113,7 +113,7 @@ export function unitPrices(currency: string, price: number, { soldBy, finishedKg
   ].sort((a, b) => Number(b.by === soldBy) - Number(a.by === soldBy));
   return units.flatMap(({ id, name, mark, of, count }) => {
     if (!count) return [];
-    const parts = { id, label: `Price per ${name}`, value: price / count, hint: 'Before tax, rounded' };
+    const parts = { id, label: `Price per ${name}`, value: price / count, hint: 'Before tax' };
     return rateFigure(
       { ...parts, words: `price before tax ÷ ${of}`, numbers: () => sums`${price} ÷ ${count}` },
       currency,

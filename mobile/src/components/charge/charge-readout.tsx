@@ -1,15 +1,33 @@
 import { chargeModel } from '@billetwise/core';
 import type { ReactNode } from 'react';
+import { Text } from '@/components/ui/text';
 import { Readout } from '@/components/worksheet/readout';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
+const HEADLINE = ['costPerKg', 'pourOffKg', 'addedKg'];
+
+/** Keeps its line while it is empty, so that the fields below stay still. */
+function Additions(): ReactNode {
+  const additions = useWatch(useWorksheet(chargeModel), ({ inputs, outcome }) => {
+    if (inputs.job !== 'correct') return undefined;
+    return outcome.plan?.lines.map(({ figure }) => `${figure.label}\u00a0${figure.text}`).join(' · ') || '\u00a0';
+  });
+  return additions ? (
+    <Text variant="strong" className="px-4 pb-2">
+      {additions}
+    </Text>
+  ) : null;
+}
+
 /** A charge's cost, or what to do to a bath. */
 export function ChargeReadout(): ReactNode {
-  const sheet = useWorksheet(chargeModel);
-  const awaiting = useWatch(sheet, ({ outcome }) => (outcome.solving ? 'Working out the mix…' : outcome.obstacle));
-  const ids = useWatch(sheet, ({ outcome: { plan } }) => {
-    if (!plan?.request.blend.bath) return ['costPerKg', 'addedKg'];
-    return plan.pourOffKg > 0 || plan.lines.length !== 1 ? ['pourOffKg', 'addedKg'] : [plan.lines[0].figure.id];
-  });
-  return <Readout ids={ids} awaiting={awaiting} />;
+  const awaiting = useWatch(useWorksheet(chargeModel), ({ outcome }) =>
+    outcome.solving ? 'Working out the mix…' : outcome.obstacle,
+  );
+  return (
+    <>
+      <Readout ids={HEADLINE} awaiting={awaiting} />
+      <Additions />
+    </>
+  );
 }

@@ -10,7 +10,6 @@ import { FigureLines } from '@/components/worksheet/figure-lines';
 import { Remarks } from '@/components/worksheet/remarks';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
-const POUR_OFF = ['pourOffKg'];
 const TOTALS = ['meltKg', 'burntKg', 'totalCost'];
 
 export function ChargeResults(): ReactNode {
@@ -34,8 +33,10 @@ export function ChargeResults(): ReactNode {
           {lineIds.length === 0 && (
             <Notice tone="met" text={`The bath already meets ${plan.request.target.designation}. Add nothing.`} />
           )}
-          <FigureLines ids={POUR_OFF} />
-          <FigureLines title={plan.request.blend.bath ? 'Add to the bath' : 'Weigh out'} ids={lineIds} />
+          <FigureLines
+            title={plan.request.blend.bath ? 'The correction' : 'Weigh out'}
+            ids={['pourOffKg', ...lineIds]}
+          />
           <FigureLines ids={TOTALS} />
           <Panel
             title="Predicted composition, %"
