@@ -30,7 +30,7 @@ function Mark({ mark: { field, lines, arrowheads, label }, lit }: { mark: DrawnM
         fill={lit ? colors.action : colors.page}
       />
       <Text
-        testID={lit ? 'lit-dimension' : `dimension-${field}`}
+        testID={`dimension-${field}`}
         x={label.x}
         y={label.y}
         textAnchor="middle"
