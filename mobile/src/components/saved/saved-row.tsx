@@ -49,6 +49,11 @@ export function SavedRow({ calculation, actions }: Props): ReactNode {
 
   return (
     <Row title={name} onPress={open} leading={thumbnail} actions={actions}>
+      {summary && summary.subject !== name && (
+        <Text variant="small" numberOfLines={1}>
+          {summary.subject}
+        </Text>
+      )}
       {summary && (
         <Text variant="mono" tone="brass" numberOfLines={2}>
           {summary.headline}
@@ -59,9 +64,17 @@ export function SavedRow({ calculation, actions }: Props): ReactNode {
           {reading.reason}
         </Text>
       )}
-      {/* The whole date, as "today" would depend on the phone's clock being right. */}
-      <Text variant="small">{`${tool?.title ?? type} · ${dayjs(updatedAt).format('D\u00a0MMM\u00a0YYYY')}`}</Text>
-      <SyncTag sync={sync} />
+      {/* The tag takes the date's place, so that a row keeps its height while a star syncs. */}
+      <View className="min-h-[22px] flex-row flex-wrap content-center items-center gap-x-2">
+        <Text variant="small" tone="ink">
+          {tool?.title ?? type}
+        </Text>
+        {sync === 'synced' ? (
+          <Text variant="small">{dayjs(updatedAt).format('D MMM YYYY')}</Text>
+        ) : (
+          <SyncTag sync={sync} />
+        )}
+      </View>
     </Row>
   );
 }

@@ -8,6 +8,9 @@ import { shareFile } from '@/lib/share/share-file';
 import { useRecordStore } from '@/providers/records';
 import { useUser } from '@/providers/session';
 
+/** A weak signal must not keep users from their data. */
+const SYNC_WAIT_MS = 8000;
+
 export function ExportButton(): ReactNode {
   const user = useUser();
   const store = useRecordStore();
@@ -16,10 +19,11 @@ export function ExportButton(): ReactNode {
   async function exportAll(): Promise<void> {
     setBusy(true);
     try {
-      await store.sync();
+      await Promise.race([store.sync(), new Promise((resolve) => setTimeout(resolve, SYNC_WAIT_MS))]);
+      const { running, trouble } = store.status.getState();
       const name = `billetwise-${dayjs().format('YYYY-MM-DD')}.json`;
       await shareFile({ name, mimeType: 'application/json', text: await exportData(user, store) });
-      if (store.status.getState().trouble) {
+      if (running || trouble) {
         toast.warning('Sync did not finish, so the file may lack recent work from your other phones.');
       }
     } catch {

@@ -1,6 +1,7 @@
 import { cx } from 'class-variance-authority';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { toast } from 'sonner-native';
 import { Sheet } from '@/components/patterns/sheet';
 import { Text } from '@/components/ui/text';
 import { describeStatus } from '@/lib/store';
@@ -13,12 +14,19 @@ const MOST_ON_BADGE = 99;
 export function SyncIndicator(): ReactNode {
   const { state, title, count } = useSyncStatus(describeStatus);
   const [open, setOpen] = useState(false);
+
+  function show(): void {
+    // A toast about a refusal would cover its Retry button.
+    toast.dismiss();
+    setOpen(true);
+  }
+
   return (
     <>
       <Pressable
         role="button"
         aria-label={`Sync: ${title}`}
-        onPress={() => setOpen(true)}
+        onPress={show}
         className="h-11 w-11 items-center justify-center rounded-control active:bg-pressed"
       >
         <SyncIcon state={state} />

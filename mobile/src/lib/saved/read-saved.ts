@@ -12,7 +12,12 @@ function read({ type, inputs: saved }: SavedCalculation): Reading {
   if (!model) return { ok: false, reason: NEEDS_NEWER_APP };
   const reopened = reopenInputs(model, saved);
   if (!reopened.ok) return reopened;
-  return { ...reopened, model, summary: model.summarise(reopened.inputs, model.evaluate(reopened.inputs)) };
+  try {
+    return { ...reopened, model, summary: model.summarise(reopened.inputs, model.evaluate(reopened.inputs)) };
+  } catch {
+    // Any client of the API may have written these inputs, and one bad record must not take Home and Saved with it.
+    return { ok: false, reason: 'Its inputs cannot be worked out by this version.' };
+  }
 }
 
 /** A saved calculation's inputs and summary, or why this version cannot open it. Worked out once, when first shown. */

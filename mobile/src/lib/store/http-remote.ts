@@ -3,22 +3,27 @@ import * as z from 'zod';
 import type { Api } from '../api/client';
 import { serverRecordSchema, type RemoteStore } from './remote';
 
-/** A full page takes a while on a weak signal. */
+/** A full page takes a while on a weak signal. Most are empty, so only a fetch after a failed one waits this long. */
 const PAGE_TIMEOUT_MS = 90_000;
 
 const pageSchema = changePageSchema(serverRecordSchema);
 const writtenSchema = z.union([deletedRecordSchema, serverRecordSchema]);
 
 export function httpRemote(api: Api): RemoteStore {
+  let timeoutMs: number | undefined;
   return {
-    changesSince: (list, since) =>
-      api.request({
+    changesSince: async (list, since) => {
+      const page = await api.request({
         method: 'GET',
         path: `/${list}`,
         query: { since },
         schema: pageSchema,
-        timeoutMs: PAGE_TIMEOUT_MS,
-      }),
+        timeoutMs,
+      });
+      if (!page.ok) timeoutMs = PAGE_TIMEOUT_MS;
+      else if (!page.data.hasMore) timeoutMs = undefined;
+      return page;
+    },
     create: ({ list, id, key }, fields) =>
       api.request({
         method: 'POST',

@@ -12,6 +12,7 @@ export class LocalCopy {
   closed = false;
   private readonly prefix: string;
   private readonly listeners = new Set<() => void>();
+  private readonly unstored = new Set<string>();
   private lastStep: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -75,10 +76,11 @@ export class LocalCopy {
     const pairs = records.map(({ id, ownerId, ...rest }): Pair => [NAMES.record(list, id), encode(rest)]);
     try {
       await this.write(pairs);
+      for (const [name] of pairs) this.unstored.delete(name);
       return true;
     } catch {
-      const added = records.filter(({ id }) => !this.held.records[list].has(id));
-      await this.erase(added.map(({ id }) => NAMES.record(list, id)));
+      for (const { id } of records) if (!this.held.records[list].has(id)) this.unstored.add(NAMES.record(list, id));
+      await this.erase(pairs.map(([name]) => name).filter((name) => this.unstored.has(name)));
       this.absorb(pairs);
       return false;
     }

@@ -13,6 +13,7 @@ import { NEWS, type SyncNews } from './news';
 import type { RemoteStore } from './remote';
 import { sendQueue, type SyncParts } from './send-queue';
 import { eraseUser, type KeyValueStorage, type Pair } from './storage';
+import { NAMES } from './stored-format';
 import { SyncLoop } from './sync-loop';
 import { tidyUp } from './tidy-up';
 
