@@ -1,0 +1,48 @@
+import { bestOf, ratio } from '../raster/statistics';
+import type { Annotations } from './annotations';
+import { OBJECTIONS } from './guards';
+import { findLayouts, type Layout } from './layouts';
+import { measure, type Measured } from './measure';
+import { isLikely, isProven } from './proof';
+import { type Envelope, findEnvelope } from './stock';
+import type { View } from './view';
+
+/** An end view settles the shape, so it outweighs the third size of a block and any reading of one view alone. */
+const KIND_MERITS: Record<Layout['kind'], number> = { turned: 1.6, block: 0.3, lone: 0 };
+const IN_LINE_MERIT = 0.4;
+/** A different answer with this share of the best one's merit leaves the drawing unread. */
+const RIVAL = 0.9;
+const SAME_SIZE = 1.02;
+
+export interface Answer {
+  measured: Measured;
+  envelope: Envelope;
+  isProven: boolean;
+}
+
+const merit = ({ measured: { score, kind, isInLine } }: Answer): number =>
+  score + KIND_MERITS[kind] + (isInLine ? IN_LINE_MERIT : 0);
+
+function areSame(a: Envelope, b: Envelope): boolean {
+  return (
+    a.stockShape === b.stockShape &&
+    Math.max(ratio(a.size, b.size), ratio(a.length, b.length), ratio(a.thickness ?? 1, b.thickness ?? 1)) <= SAME_SIZE
+  );
+}
+
+/** The one envelope that the views and the numbers support. */
+export function chooseAnswer(views: View[], annotations: Annotations): Answer | undefined {
+  const answers = findLayouts(views).flatMap((layout): Answer[] => {
+    const measured = measure(layout, annotations);
+    const envelope = measured && findEnvelope(measured, annotations, views);
+    return envelope && !OBJECTIONS.some((objects) => objects(measured, annotations, views, envelope))
+      ? [{ measured, envelope, isProven: isProven(measured) }]
+      : [];
+  });
+  const proven = answers.filter((answer) => answer.isProven);
+  const field = proven.length > 0 ? proven : answers.filter(({ measured }) => isLikely(measured, views));
+  const best = bestOf(field, merit);
+  return best && field.every((other) => areSame(other.envelope, best.envelope) || merit(other) < RIVAL * merit(best))
+    ? best
+    : undefined;
+}

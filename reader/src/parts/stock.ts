@@ -1,0 +1,57 @@
+import type { ComponentResult } from '@billetwise/core';
+import { AXES } from '../scale/span';
+import type { Annotations } from './annotations';
+import { isRound } from './clues';
+import type { Measured } from './measure';
+import { areApart, areSameSize, intervalOf, leewayPx, middleOf, sizeAlong, type View } from './view';
+
+export type Envelope = Pick<ComponentResult, 'stockShape' | 'size' | 'thickness' | 'length'>;
+
+/** Notes that say a part is not round, though a view from its side looks so. */
+const NOT_ROUND = /hex|a\/?f\b|\bsw|flats|\bsq|□|thk|thick|\bt\s?=/i;
+/** Two edges of a block within this share are one size. */
+const SQUARE = 0.005;
+
+/** A block is cut from square bar if it can be, and otherwise along its longest edge. */
+function asBlock(edges: number[]): Envelope {
+  const [thickness, size, length] = edges.toSorted((a, b) => a - b);
+  if (size - thickness <= SQUARE * size) return { stockShape: 'square', size, length };
+  // A square plate comes off a flat bar, and a square nut off a square one.
+  if (length - size <= SQUARE * size && thickness >= size / 4)
+    return { stockShape: 'square', size: length, length: thickness };
+  return { stockShape: 'flat', size, thickness, length };
+}
+
+/** With no end view, only a sign on a size tells round from hex, square or flat. */
+function loneShape(
+  { views: [view], extents, sizes, matches }: Measured,
+  { words }: Annotations,
+  views: View[],
+): 'round' | 'hex' | undefined {
+  const widest = sizes[1].clue?.number;
+  if (widest?.kind === 'acrossFlats') return 'hex';
+  if (widest && isRound(widest)) return 'round';
+
+  const { axis } = extents[1].shownIn[0];
+  const centreLine = middleOf(intervalOf(view.box, axis));
+  const hasDiameter = matches.some(
+    ({ span }) =>
+      isRound(span.number) && span.axis === axis && Math.abs(middleOf(span) - centreLine) <= leewayPx(extents[1].px),
+  );
+  const isProjected = (other: View): boolean =>
+    AXES.some(
+      (along) =>
+        Math.abs(middleOf(intervalOf(other.box, along)) - middleOf(intervalOf(view.box, along))) <
+        sizeAlong(other, along) / 2,
+    );
+  const hasOtherView = views.some((other) => areApart(other, view) && isProjected(other) && !areSameSize(other, view));
+  return hasDiameter && !hasOtherView && !words.some(({ text }) => NOT_ROUND.test(text)) ? 'round' : undefined;
+}
+
+/** In the drawing's unit. Undefined when the views do not show the stock's shape. */
+export function findEnvelope(measured: Measured, annotations: Annotations, views: View[]): Envelope | undefined {
+  const values = measured.sizes.map(({ value }) => value);
+  if (measured.kind === 'block') return asBlock(values);
+  const stockShape = measured.extents[1].end?.stockShape ?? loneShape(measured, annotations, views);
+  return stockShape && { stockShape, size: values[1], length: values[0] };
+}
