@@ -9,8 +9,15 @@ export function startExpo(appPort: number, apiPort: number): ChildProcess {
   const expo = spawn(process.execPath, [cli, 'start', '--port', String(appPort)], {
     cwd: MOBILE,
     stdio: ['ignore', 'inherit', 'inherit'],
-    // Offline and headless, Expo needs no account and downloads nothing.
-    env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
+    env: {
+      // Offline and headless, Expo needs no account and downloads nothing.
+      EXPO_OFFLINE: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // Otherwise Metro builds a whole graph for each screen that is imported lazily.
+      EXPO_NO_METRO_LAZY: '1',
+      ...process.env,
+      EXPO_PUBLIC_API_PORT: String(apiPort),
+    },
   });
   process.once('exit', () => expo.kill());
   return expo;

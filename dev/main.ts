@@ -1,5 +1,6 @@
 import { portSchema, ReaderProcess, readSettings, runCommand, settingsSchema, stopOnSignal } from '@billetwise/backend';
 import { devDatabaseUrl } from './database';
+import { DEMO_PHONE, stockDemoAccount } from './demo-login';
 import { startDevServer } from './dev-server';
 import { startExpo } from './expo';
 import { checkPortFree, networkAddresses } from './network';
@@ -18,6 +19,7 @@ runCommand(async () => {
     new SmsStandIn((phone, code) => console.log(`Sign-in code for ${phone}: ${code}`)),
     new ReaderProcess(),
   );
+  await stockDemoAccount(app);
 
   const expo = withApp ? startExpo(APP_PORT, port) : undefined;
   stopOnSignal(() => {
@@ -36,5 +38,5 @@ runCommand(async () => {
       console.log(`  Phone    exp://${address}:${APP_PORT} in Expo Go, on the same network`);
   }
   console.log(`  API      http://localhost:${port}, described at /docs`);
-  console.log('  Sign in with any mobile number. Its code is printed here.\n');
+  console.log(`  Sign in with any mobile number, or ${DEMO_PHONE} for sample work. Its code is printed here.\n`);
 });

@@ -12,4 +12,6 @@ export { unreachableDatabase } from './database/open-database';
 export { explainPortError, listen } from './http/listen';
 export type { ImageReader, ImageReading } from './modules/analysis/image-reader';
 export type { SmsOutcome, SmsSender } from './modules/auth/sms-sender';
+export { TokensService } from './modules/auth/tokens.service';
+export { UsersService } from './modules/users/users.service';
 export { ReaderProcess } from './worker/reader-process';
