@@ -9,6 +9,8 @@ export function newPhone() {
   return `+91${++lastNumber}`;
 }
 
+export type ApiClient = ReturnType<typeof apiClient>;
+
 export function apiClient(url: string, token?: string) {
   async function send(method: string, path: string, body?: RequestInit['body'], headers: Record<string, string> = {}) {
     const authorization: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};

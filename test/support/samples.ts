@@ -29,3 +29,14 @@ export async function pixelBomb(side = 30_000) {
 export function nested(depth: number): object {
   return depth === 1 ? {} : { deeper: nested(depth - 1) };
 }
+
+export const MULTIPART = 'multipart/form-data; boundary=b';
+
+export function formBytes(kind: string, image: Buffer) {
+  const head = (name: string) => `--b\r\nContent-Disposition: form-data; name=${name}\r\n\r\n`;
+  return Buffer.concat([
+    Buffer.from(`${head('"kind"')}${kind}\r\n${head('"image"; filename="a"')}`),
+    image,
+    Buffer.from('\r\n--b--\r\n'),
+  ]);
+}

@@ -2,11 +2,10 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import type { Environment } from '@billetwise/backend';
 import { signIn } from './api-client';
 import type { MockGateway } from './mock-gateway';
 import { RUN_TYPESCRIPT, TEST_SETTINGS } from './test-settings';
-
-type Environment = Record<string, string | undefined>;
 
 export const run = promisify(execFile);
 

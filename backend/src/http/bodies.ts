@@ -1,7 +1,10 @@
-import { whyUnstorable } from '@billetwise/core';
+import { LIMITS, whyUnstorable } from '@billetwise/core';
 import multipart from '@fastify/multipart';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../common/api-error';
+
+const MOST_DISCARDED_BYTES = 2 * LIMITS.imageBytes;
+const HANG_UP_AFTER_MS = 5000;
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
@@ -31,4 +34,20 @@ export async function acceptBodies(server: FastifyInstance): Promise<void> {
   server.addContentTypeParser('application/json', { parseAs: 'buffer' }, parseJson);
   server.addContentTypeParser('*', { parseAs: 'buffer' }, parseOther);
   await server.register(multipart);
+}
+
+/**
+ * Fastify hangs up on an oversized body, so a client that is still sending sees a broken connection and not the refusal.
+ * This lets a body that is somewhat too large run out, and stalls an endless one while its client reads the answer.
+ */
+export function discardBody(reply: FastifyReply): void {
+  const body = reply.removeHeader('connection').request.raw;
+  let bytesLeft = MOST_DISCARDED_BYTES;
+  body.unpipe().resume();
+  body.on('data', (chunk: Buffer) => {
+    bytesLeft -= chunk.length;
+    if (bytesLeft >= 0) return;
+    body.pause();
+    setTimeout(() => body.destroy(), HANG_UP_AFTER_MS).unref();
+  });
 }

@@ -6,6 +6,7 @@ import { ZodError } from 'zod';
 import { ApiError, tooLarge } from '../common/api-error';
 import type { Log } from '../common/log';
 import { isDatabaseDown } from '../database/outage';
+import { discardBody } from './bodies';
 
 const MOST_ISSUES_NAMED = 5;
 const LONGEST_ISSUE = 200;
@@ -30,8 +31,7 @@ function asRefusal(error: unknown): ApiError | undefined {
 
 export function sendRefusal(reply: FastifyReply, { code, message, details }: ApiError): void {
   if (details.retryAfterSec) reply.header('Retry-After', details.retryAfterSec);
-  // Fastify would hang up, and a client that is still sending would see a broken connection instead of the answer.
-  if (code === 'too_large') reply.removeHeader('connection');
+  if (code === 'too_large') discardBody(reply);
   reply.status(ERROR_STATUS[code]).send({ code, message, ...details });
 }
 
