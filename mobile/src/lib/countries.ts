@@ -1,5 +1,5 @@
-import { countries, type TCountryCode } from 'countries-list';
-import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js';
+import names from 'countries-list/minimal/countries.en.min.json';
+import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 
 export interface Country {
   code: CountryCode;
@@ -11,7 +11,7 @@ export interface Country {
 const COUNTRIES: Country[] = getCountries()
   .map((code) => ({
     code,
-    name: countries[code as TCountryCode]?.name ?? code,
+    name: names[code],
     prefix: `+${getCountryCallingCode(code)}`,
   }))
   .sort((a, b) => (a.name < b.name ? -1 : 1));

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import Constants from 'expo-constants';
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import type { ReactNode } from 'react';
 import { FactLine } from '@/components/patterns/fact-line';
 import { Page } from '@/components/patterns/page';

@@ -1,5 +1,5 @@
 import { cx } from 'class-variance-authority';
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { chargeModel, quoteModel, setEntry } from '@billetwise/core';
 import { countries, type TCountryCode } from 'countries-list';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { useEffect, type ReactNode } from 'react';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';

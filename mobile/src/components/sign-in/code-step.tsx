@@ -1,5 +1,5 @@
 import { LIMITS, toAscii } from '@billetwise/core';
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import { useState, type ReactNode } from 'react';
 import { Columns } from '@/components/patterns/columns';
 import { Field } from '@/components/patterns/field';

@@ -1,6 +1,6 @@
 import { normalisePhone } from '@billetwise/core';
 import { getLocales } from 'expo-localization';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { useState, type ReactNode } from 'react';
 import { Field } from '@/components/patterns/field';
 import { Button } from '@/components/ui/button';
