@@ -10,6 +10,7 @@ let mockFileBytes = 0;
 const mockUploads: unknown[] = [];
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: async () => null,
   requestCameraPermissionsAsync: async () => ({ granted: false }),
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
   launchImageLibraryAsync: async () => ({

@@ -1,5 +1,5 @@
 import type { ComponentResult } from '../api';
-import { formatSize, fromMm, parseSizeEntry, setEntry, switchUnit, toMm, type Unit } from '../numbers';
+import { formatSize, fromMm, otherUnit, parseSizeEntry, setEntry, switchUnit, toMm, type Unit } from '../numbers';
 import { SECTION_SIZE_FIELDS, SHAPES, type ShapeId } from '../sections';
 import { fillSizes } from '../tracing/fill-sizes';
 import type { PixelSize } from '../tracing/viewport';
@@ -11,12 +11,13 @@ type Measured = NonNullable<ComponentInputs['measured']>;
 
 /** The part's own sizes in millimetres. An image with no scale has none until the user gives one. */
 export function partEnvelopeMm(inputs: ComponentInputs): Envelope | undefined {
-  const { measured, unit } = inputs;
+  const { measured } = inputs;
   if (!measured?.known) return measured?.envelope;
   const { envelope, known } = measured;
   const typed = parseSizeEntry(inputs, 'knownSize');
   if (typed.status !== 'ok') return undefined;
-  // Proportions off a photo are good to three digits at best.
+  // Proportions off a photo are good to three digits at best, in the unit that the size was typed in.
+  const unit = inputs.typedBefore?.knownSize ? otherUnit(inputs.unit) : inputs.unit;
   const scaled = (px: number): number =>
     toMm(Number(fromMm((px * typed.value) / envelope[known], unit).toPrecision(3)), unit);
   const { size, length, thickness, bore } = envelope;

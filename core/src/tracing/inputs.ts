@@ -1,16 +1,10 @@
 import * as z from 'zod';
 import type { DrawingResult } from '../api';
 import { calculatorInputsFromSection, type CalculatorInputs } from '../extrusion';
-import { contoursArea, distanceBetween, type Ring } from '../geometry';
+import { contoursArea, distanceBetween, type Contours, type Ring } from '../geometry';
 import { setEntry, type Unit } from '../numbers';
-import {
-  blankSectionEntries,
-  readSection,
-  sectionEntriesSchema,
-  setContours,
-  type BoreKind,
-  type Section,
-} from '../sections';
+import { blankSectionEntries, readSection, sectionEntriesSchema, setContours, type Section } from '../sections';
+import { rememberRecent } from '../sections/remember';
 import { chooseMaterial, GENERIC_BRASS, materialChoiceSchema } from '../tools';
 import { fillSizes } from './fill-sizes';
 import { isPoseOf, layOver, withTrueArea } from './standard-shape';
@@ -40,6 +34,7 @@ export type DrawingInputs = z.infer<typeof drawingInputsSchema>;
 const FACETS_COST = 0.01;
 const NO_POINTS: Ring = [];
 const NO_HOLES: Ring[] = [];
+const remembered = rememberRecent<Contours>();
 
 export function blankDrawingInputs(unit: Unit): DrawingInputs {
   return chooseMaterial({ ...blankSectionEntries(unit), material: GENERIC_BRASS }, GENERIC_BRASS);
@@ -56,18 +51,13 @@ export function drawingToTrace(before: DrawingInputs, photoId: string, { height 
   return { ...drawingToType(before, photoId), shape: 'custom', unscaled: true, toImage: [1, 0, 0, -1, 0, height] };
 }
 
-/** The reader's standard shape, with whichever kind of bore gives it the area of the outline. */
+/** The reader's standard shape, as long as its sizes give the area of the outline that the user is shown. */
 function asFitted(traced: DrawingInputs, result: DrawingResult): DrawingInputs | undefined {
   if (!result.fitted) return undefined;
-  const { shape, hollow, dims } = result.fitted;
-  const withBore = (bore: BoreKind): DrawingInputs => {
-    const implied = dims.wall && (bore === 'same' || !dims.inner) ? 'inner' : 'wall';
-    const sizesMm = Object.entries(dims).filter(([name, sizeMm]) => sizeMm > 0 && name !== implied);
-    return fillSizes({ ...traced, shape, hollow, bore }, Object.fromEntries(sizesMm));
-  };
-  return [withBore('round'), withBore('same')].find(
-    (inputs) => Math.abs((readSection(inputs)?.areaMm2 ?? 0) / contoursArea(result) - 1) < FACETS_COST,
-  );
+  const { dims, ...form } = result.fitted;
+  const inputs = fillSizes({ ...traced, ...form }, dims);
+  const share = (readSection(inputs)?.areaMm2 ?? 0) / contoursArea(result);
+  return Math.abs(share - 1) < FACETS_COST ? inputs : undefined;
 }
 
 export function drawingFromResult(before: DrawingInputs, photoId: string, result: DrawingResult): DrawingInputs {
@@ -84,7 +74,8 @@ export function tracingOf(inputs: DrawingInputs, section: Section | undefined): 
   const traced = { outline, holes, toImage, unscaled, suggestion };
   if (shape === 'custom') return traced;
   if (unscaled || outline.length === 0) return undefined;
-  return section ? { ...traced, ...layOver(section.picture.contours, traced) } : traced;
+  const laid = section && remembered([section, outline], () => layOver(section.picture.contours, traced));
+  return { ...traced, ...laid };
 }
 
 /** An edited standard shape becomes a custom one, and is itself again when the edit is undone. */

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import type { DrawingResult } from '../api';
 import { calculatorModel } from '../extrusion';
-import { circleRing, findOutlineFault, rectangleRing } from '../geometry';
+import { findOutlineFault, rectangleRing } from '../geometry';
 import { setEntry } from '../numbers';
 import { readSection } from '../sections';
 import { reopenInputs, toSavedForm } from '../tools';
@@ -66,12 +66,12 @@ test('dragging a standard shape makes it custom, and undoing that brings it back
   expect([edited.shape, setTracing(edited, before).shape]).toEqual(['custom', 'T']);
 });
 
-test('a square tube keeps its square bore, and a bored square its round one', () => {
-  const fitted = { shape: 'square', hollow: true, dims: { side: 25, wall: 1.5, inner: 22 } } as const;
-  const area = (holes: DrawingResult['holes']) =>
-    evaluate(read({ fitted, outline: rectangleRing(25, 25), holes })).section?.areaMm2;
-  expect(area([rectangleRing(22, 22)])).toBe(141);
-  expect(area([circleRing(22)])).toBeCloseTo(244.87);
+test('a standard shape is taken only where it agrees with the outline', () => {
+  const tube = { outline: rectangleRing(25, 25), holes: [rectangleRing(22, 22)] };
+  const section = (bore: 'round' | 'same') =>
+    evaluate(read({ ...tube, fitted: { shape: 'square', hollow: true, bore, dims: { side: 25, inner: 22 } } })).section;
+  expect(section('same')).toMatchObject({ name: 'Square 25 mm, wall 1.5', areaMm2: 141 });
+  expect(section('round')).toMatchObject({ name: 'Custom 25 × 25 mm', areaMm2: 141 });
 });
 
 test('pixels are never taken for millimetres', () => {

@@ -60,8 +60,8 @@ function DrawingPage(): ReactNode {
         }
         results={
           <>
-            <SectionPreview />
             <CrossChecks />
+            <SectionPreview />
             <SizesRead />
             <FigureLines ids={LINES} />
             <CalculatorButton />

@@ -1,14 +1,14 @@
 import { useNetworkState } from 'expo-network';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Columns } from '@/components/patterns/columns';
 import { Notice } from '@/components/patterns/notice';
 import { Button } from '@/components/ui/button';
 import { APP_NAME } from '@/lib/brand';
 import { refusalText, type Photo } from '@/lib/images/photo';
-import { pickPhoto, type PhotoSource } from '@/lib/images/pick-photo';
+import { interruptedPhoto, pickPhoto, type PhotoSource } from '@/lib/images/pick-photo';
 
 /** Takes a picked image on to its crop. */
 export const PickedContext = createContext<((photo: Photo) => void) | undefined>(undefined);
@@ -22,6 +22,14 @@ export function PhotoButtons({ primary }: { primary?: boolean }): ReactNode {
   const onPicked = use(PickedContext);
   const offline = useNetworkState().isConnected === false;
   const [problem, setProblem] = useState<{ text: string; denied?: boolean }>();
+
+  const resume = useEffectEvent((photo?: Photo) => photo && onPicked?.(photo));
+  useEffect(() => {
+    interruptedPhoto().then(
+      (photo) => resume(photo),
+      (error) => setProblem({ text: refusalText(error) }),
+    );
+  }, []);
 
   async function pick(source: PhotoSource): Promise<void> {
     setProblem(undefined);

@@ -10,7 +10,9 @@ export function ReadingBanner(): ReactNode {
   if (!reading) return null;
   return (
     <Notice tone="warning" text={VERIFY_READING}>
-      {reading.scaleWithheld ? <Text>{reading.scaleWithheld}</Text> : null}
+      {reading.scaleWithheld ? (
+        <Text>{reading.scaleWithheld} The scale is set by one size that you type under the image.</Text>
+      ) : null}
     </Notice>
   );
 }

@@ -1,5 +1,6 @@
 import { acceptSuggestion, addRoundHole, formatSize, overallMeasures, type Unit } from '@billetwise/core';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Columns } from '@/components/patterns/columns';
 import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
@@ -36,11 +37,11 @@ export function RingButtons({ editing: { tracing, change, select, place }, unit 
     select({ kind: 'hole', ring: tracing.holes.length + 1, index: 0 });
   }
   return (
-    <Columns least={88}>
-      <Button label="Add hole" onPress={bore} />
-      <Button label="Draw hole" onPress={() => place({ ring: 'hole', corners: [] })} />
-      <Button label="Redraw" onPress={() => place({ ring: 'outline', corners: [] })} />
-    </Columns>
+    <View className="flex-row flex-wrap gap-2">
+      <Button label="Add hole" className="grow" onPress={bore} />
+      <Button label="Draw hole" className="grow" onPress={() => place({ ring: 'hole', corners: [] })} />
+      <Button label="Redraw" className="grow" onPress={() => place({ ring: 'outline', corners: [] })} />
+    </View>
   );
 }
 

@@ -16,6 +16,8 @@ import type { Placing } from './use-outline-editing';
 /** The palette's own red and green are for a dark page, and are lost on white paper. */
 const FAULT = '#e5322d';
 const SUGGESTED = '#0a9463';
+/** More would hide the thin walls that the user has to verify. */
+const MOST_LARGE_DOTS = 32;
 
 interface Props {
   pen: CanvasPen;
@@ -38,6 +40,7 @@ function Selected({ pen, tracing, selected }: Props): ReactNode {
 export function OutlineOverlay(props: Props): ReactNode {
   const { pen, tracing, placing, faultAt } = props;
   const rings = ringsOf(tracing);
+  const points = placing?.corners ?? rings.flat();
   const suggested = tracing.suggestion ? [tracing.suggestion.from, tracing.suggestion.to] : [];
   return (
     <G fill="none" stroke={colors.tick} strokeWidth={1.5} strokeLinejoin="round">
@@ -48,7 +51,7 @@ export function OutlineOverlay(props: Props): ReactNode {
         <Path d={pen.line(suggested) + pen.dots(suggested, 2)} stroke={SUGGESTED} strokeWidth={3} />
       )}
       {placing && <Path d={pen.line(placing.corners) + pen.dots(placing.corners.slice(0, 1), 9)} strokeWidth={2} />}
-      <Path d={pen.dots(placing?.corners ?? rings.flat(), 3.5)} fill={PAPER} />
+      <Path d={pen.dots(points, points.length > MOST_LARGE_DOTS ? 2 : 3.5)} fill={PAPER} strokeWidth={1.2} />
       <Selected {...props} />
       {faultAt && (
         <Path

@@ -34,9 +34,6 @@ function KnownSize({ known }: { known: 'length' | 'size' }): ReactNode {
   ] as const;
   return (
     <>
-      <Text variant="small">
-        This image gives no scale. Drag the box to fit the part, then type one size off a caliper.
-      </Text>
       <Choices
         label="The size that you measured"
         options={options}
@@ -66,6 +63,11 @@ export function ImagePanel(): ReactNode {
       <Panel>
         {photo &&
           (box ? <PartPhoto photo={photo} box={box} known={known} /> : <ZoomCanvas label="Your image" photo={photo} />)}
+        {known && photo && (
+          <Text variant="small">
+            This image gives no scale. Drag the handles to fit the box to the part, then type one size off a caliper.
+          </Text>
+        )}
         {known && <KnownSize known={known} />}
         <PhotoButtons />
         {!photo && !box && <PhotoTips tips={TIPS} />}
