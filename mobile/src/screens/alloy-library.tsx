@@ -1,6 +1,6 @@
 import { searchAlloys, type Alloy, type AlloyFilter } from '@billetwise/core';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, startTransition, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AlloyList } from '@/components/grades/alloy-list';
 import { AlloyRow } from '@/components/grades/alloy-row';
@@ -26,12 +26,25 @@ const NO_MATCH = (
   />
 );
 
+/** Holds the text itself, so that a keystroke draws the box at once and the list after it. */
+const LibrarySearch = memo(function LibrarySearch({ onSearch }: { onSearch: (query: string) => void }): ReactNode {
+  const [text, setText] = useState('');
+  function change(typed: string): void {
+    setText(typed);
+    startTransition(() => onSearch(typed));
+  }
+  return (
+    <View className="px-4 py-3">
+      <SearchBox label="Search grades" value={text} onChangeText={change} />
+    </View>
+  );
+});
+
 export default function AlloyLibraryScreen(): ReactNode {
   const { grades, status } = useGrades();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<AlloyFilter>({});
-  const settled = useDeferredValue(query);
-  const found = useMemo(() => searchAlloys(grades, settled, filter), [grades, settled, filter]);
+  const found = useMemo(() => searchAlloys(grades, query, filter), [grades, query, filter]);
   const filters = useMemo(() => <LibraryFilters filter={filter} onChange={setFilter} />, [filter]);
 
   if (status !== 'ready') {
@@ -50,11 +63,9 @@ export default function AlloyLibraryScreen(): ReactNode {
       actions={COMPARE}
     >
       <View className="w-full max-w-[800px] flex-1 self-center">
-        <View className="px-4 py-3">
-          <SearchBox label="Search grades" value={query} onChangeText={setQuery} />
-        </View>
+        <LibrarySearch onSearch={setQuery} />
         <View role="region" aria-label="Grades" className="flex-1">
-          <AlloyList alloys={found} query={settled} renderItem={renderItem} header={filters} empty={NO_MATCH} />
+          <AlloyList alloys={found} query={query} renderItem={renderItem} header={filters} empty={NO_MATCH} />
         </View>
       </View>
     </Page>

@@ -1,6 +1,6 @@
 import type { ContentUnit } from '../parse-measurement';
 import { readBlock, type Block } from './block';
-import { elementOfHeading, isNumeric } from './cells';
+import { elementOfHeading, isNumeric, isValue } from './cells';
 import { quoted, unitOfCaption, type Candidate, type Layout } from './pasted';
 
 export interface Grid {
@@ -37,7 +37,8 @@ export function readAcross({ rows, loose }: Grid): Layout {
     const open: Block | undefined = blocks[blocks.length - 1];
     const headings = countHeadings(row);
     const line = row.filter(Boolean).join(' ');
-    if (headings > 1 || (headings === 1 && (row.length === 1 || row[0] === open?.header[0]))) {
+    const mayHeadOne = row.length === 1 || (open ? row[0] === open.header[0] : !loose && !row.some(isValue));
+    if (headings > 1 || (headings === 1 && mayHeadOne)) {
       blocks.push({ header: row, rows: [], unit, loose });
       continue;
     }

@@ -1,14 +1,12 @@
 import { unitNamed, type ContentUnit } from '../parse-measurement';
+import { alignRow, alignUnits, type Headings } from './align';
 import { elementOfHeading, isGap, isValue } from './cells';
 import { quoted, type Candidate, type Layout } from './pasted';
 
 /** A row of headings and the rows under it. */
-export interface Block {
-  header: string[];
+export interface Block extends Headings {
   rows: string[][];
   unit?: ContentUnit;
-  /** Split on spaces, so an empty cell leaves no trace and a label can fill several. */
-  loose: boolean;
 }
 
 const NOT_A_READING =
@@ -16,30 +14,9 @@ const NOT_A_READING =
 const NAMES_HEAT = /^(heat|melt|cast)[ ._]*(no|nr|number|id|#)?\.?$/i;
 const NAMES_READING = /heat|melt|sample|lot|batch|reading|^(id|name)$/i;
 
-/** Puts each cell under its heading, with any label that has no heading beside them. Nothing if that takes a guess. */
-function align(
-  { header, loose }: Block,
-  row: string[],
-  place: number,
-  first: number,
-): [string[], string[]] | undefined {
-  const extra = row.length - header.length;
-  if (extra === 0 || (extra < 0 && !loose)) return [row, []];
-  const lead = row.slice(0, Math.max(0, first + extra));
-  const labelled =
-    lead.length > 0 &&
-    (first > 0 ? !/^\d+[.,]\d+$/.test(lead[0]) : !isValue(lead[0]) || lead[0] === String(place)) &&
-    // A lone digit after a label is a footnote mark.
-    lead.slice(1).every((cell) => !/^[<>]?\d{1,2}([.,]\d+)?%?$/.test(cell) || /^[1-9]$/.test(cell));
-  const tail = row.slice(header.length);
-  const endsInWords = extra > 0 && tail.every((cell) => (loose ? !isValue(cell) && !isGap(cell) : cell === ''));
-  if (
-    labelled &&
-    (loose ? !endsInWords && (first === 0 || elementOfHeading(header[header.length - 1])) : first === 0)
-  ) {
-    return [[...header.slice(0, first).fill(''), ...row.slice(lead.length)], lead];
-  }
-  return endsInWords ? [row, []] : undefined;
+/** "Sr" and "SN" at the start of a header number the rows, unless that "SN" is the only tin. */
+function isSerialHeading([first, ...rest]: string[]): boolean {
+  return /^sr\.?$/i.test(first) || (/^sn\.?$/i.test(first) && rest.map(elementOfHeading).includes('Sn'));
 }
 
 /** Rows labelled Min and Max are the two ends of one reading. */
@@ -62,29 +39,31 @@ function joinMinAndMax(candidates: Candidate[]): Candidate[] {
 export function readBlock(block: Block): Layout {
   const { header, rows, loose } = block;
   const columns = header.map((heading, index) => ({ heading, index, element: elementOfHeading(heading) ?? '' }));
+  if (isSerialHeading(header)) columns[0].element = '';
   const contents = columns.filter(({ element }) => element);
+  if (contents.length === 0) return { candidates: [], skipped: [] };
   const details = columns.filter(({ element }) => !element);
   const unitColumn = details.find(({ heading }) => /^units?$/i.test(heading));
   const heatColumn = details.find(({ heading }) => NAMES_HEAT.test(heading));
   const named = details.filter(({ heading }) => NAMES_READING.test(heading));
   const leading = details.filter((column) => column.index < contents[0].index && column !== unitColumn);
-  const unitsRow = rows.find(
-    (row) => row.length === header.length && !row.some(isValue) && contents.some(({ index }) => unitNamed(row[index])),
-  );
+  const places = contents.map(({ index }) => index);
+  const unitsRow = rows.find((row) => alignUnits(block, row, places));
+  const units = (unitsRow && alignUnits(block, unitsRow, places)) ?? [];
 
   const candidates: Candidate[] = [];
   const skipped: string[] = [];
-  rows.forEach((row, place) => {
+  rows.forEach((row) => {
     const skip = (cause = ''): void => void skipped.push(quoted(row.filter(Boolean).join(' ')) + cause);
     if (row === unitsRow) return;
     if (!row.some(isValue)) return skip();
-    const [cells, lead = []] = align(block, row, place + 1, contents[0].index) ?? [];
+    const { cells, lead = [] } = alignRow(block, row, places[0], candidates.length + 1) ?? {};
     const under = ({ index }: { index: number }): string => cells?.[index] ?? '';
     if (
       !cells ||
       (loose && !contents.map(under).every((cell) => isValue(cell) || isGap(cell) || /^n\/?a$/i.test(cell)))
     ) {
-      return skip(`: its ${row.length} cells do not line up with the ${header.length} headings`);
+      return skip(': its cells do not line up with the headings');
     }
     const labels = [...lead, ...leading.map(under)].filter(Boolean);
     const names = named.map(under).filter(Boolean);
@@ -103,7 +82,7 @@ export function readBlock(block: Block): Layout {
       cells: contents.map((column) => ({
         element: column.element,
         cell: under(column),
-        unit: unitNamed(column.heading) ?? unitNamed(unitsRow?.[column.index] ?? '') ?? rowUnit,
+        unit: unitNamed(column.heading) ?? unitNamed(units[column.index] ?? '') ?? rowUnit,
       })),
     });
   });

@@ -10,7 +10,7 @@ const CELL = new RegExp(
   [
     `${VALUE}${END}`,
     String.raw`\([^()]{0,40}\)`,
-    String.raw`< [a-z]{2,3}\b|not detected|\d+(?::\d+)+`,
+    String.raw`< [a-z]{2,3}\b|not detected|\d+(?::\d+)+|${UNIT}(?= |$)`,
     String.raw`[^ ,;:=|()"]+(?:,\d[^ ,;|]*)*(?: ?\((?!bal|rem|rest)[^()\d]{1,40}\)| ${UNIT})*`,
   ].join('|'),
   'gi',
@@ -43,7 +43,8 @@ const FILLER =
 
 /** The element whose content a heading announces: "Cu", "Lead (Pb)", "Zn Concentration", but not "Cu Error". */
 export function elementOfHeading(cell: string): string | undefined {
-  if (cell.length > 60 || /\d/.test(cell)) return undefined;
+  // "ND" and "NA" are values, not neodymium and sodium.
+  if (cell.length > 60 || /\d|^(N[DA]|n[da])\.?$/.test(cell)) return undefined;
   const [first, ...rest] = cell
     .replace(/_/g, ' ')
     .replace(FILLER, ' ')

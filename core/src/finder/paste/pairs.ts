@@ -8,6 +8,7 @@ const NOT_SYMBOLS = /^(no|nr|id|sr|sl|po|to|of|at|on|in|by|x|gr|is|en|bs|hv|hb|r
 
 function wordsOf(line: string): string[] {
   const tidied = line
+    .replace(/([\d%])\/(?=[a-z])/gi, '$1 ')
     .replace(/([,;] ?|^|\d ?%? )(bal|balance|rem|remainder|rest)\b\.?:? ([a-z]+)\.?$/i, '$1$3 $2')
     .replace(/(\d ?%?) - (?=\d)/g, '$1-')
     .replace(
@@ -33,10 +34,11 @@ function elementFirst(words: string[]): string[] {
   return words.map((word, index) => (index < start ? word : words[start + ((index - start) ^ 1)]));
 }
 
-function readLine(line: string, unit: ContentUnit | undefined): { cells: PastedCell[]; rest: string[] } {
+function readLine(line: string, unitAbove: ContentUnit | undefined): { cells: PastedCell[]; rest: string[] } {
   const words = elementFirst(wordsOf(line));
   const cells: PastedCell[] = [];
   const rest: string[] = [];
+  let unit = unitAbove;
   let afterProse = false;
   for (let index = 0; index < words.length; index++) {
     const [word, cell = ''] = [words[index], words[index + 1]];
@@ -48,13 +50,19 @@ function readLine(line: string, unit: ContentUnit | undefined): { cells: PastedC
       !element && !label && !afterProse && /^[a-z]{1,2}$/i.test(word) && parseMeasurement(cell).status === 'ok';
     if ((plausible && isValue(cell)) || mistyped) {
       // In "58.2% Cu 2.9% Pb and so on", each value could belong to either neighbour.
-      if (cells.length === 0 && /^[\d.,]+ ?%$|^\d+[.,]\d+$/.test(words[index - 1] ?? '')) return { cells, rest: words };
+      if (
+        cells.length === 0 &&
+        !words[index - 2]?.includes('+') &&
+        /^[\d.,]+ ?%$|^\d+[.,]\d+$/.test(words[index - 1] ?? '')
+      )
+        return { cells, rest: words };
       const rivalled = parseMeasurement(words[index + 2] ?? '').status === 'ok' && /\d/.test(words[index + 2]);
       cells.push({ element: element ?? word, cell, unit: unitNamed(word) ?? unit, rivalled });
       afterProse = false;
       index++;
     } else {
       rest.push(word);
+      unit = unitOfCaption(word) ?? unit;
       afterProse = /^[a-z]{3,}$/i.test(word) && word !== 'and';
     }
   }

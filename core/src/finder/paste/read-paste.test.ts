@@ -15,6 +15,15 @@ describe('one reading, however it is laid out', () => {
     'Cu 58,2,Pb 2,9',
     'Cu:58.2 Pb:2.9',
     'Cu58.2 Pb2.9',
+    'Cu=58.2/Pb=2.9',
+    'Cu 58.2\nFe\nPb 2.9',
+    'Fe,\nCu,58.2\nPb,2.9',
+    'Furnace, B\nCu, 58.2\nPb, 2.9',
+    'Fe+Sn 0.6, Cu 58.2, Pb 2.9',
+    'Cu 58.2\nImpurities (ppm): Pb 29000',
+    'Cu Pb\n% ppm\n1 58.2 29000',
+    'Sample Cu Pb\n% ppm\nB 58.2 29000',
+    'Sr,Heat,Cu,Pb\n1,2231,58.2,2.9',
     'Cu-58.2, Pb - 2.9',
     'Cu 58.2 % Pb 2.9%',
     '58.2% Cu, 2.9% Pb',
@@ -90,6 +99,13 @@ describe('analysers and certificates', () => {
       'Element Sn Pb\nValue 1 4.50 7.53\nUncertainty 2 0.06 0.12\nElement Cu\nValue1 78.86\nUncertainty2 0.1';
     expect(understood(text)).toEqual(['Sn 4.50, Pb 7.53, Cu 78.86']);
   });
+
+  test.each([
+    ['El\t%\t±2σ\nCu\t58.2\t0.3\nPb\tND\t0.02', 'Cu 58.2, Pb ND'],
+    ['Cu\tPb\n58.2\t< LOD : 0.02', 'Cu 58.2, Pb 0'],
+    ['SN,Cu,Sn\n12,58.2,0.2', 'Cu 58.2, Sn 0.2'],
+    ['Sample,Pb\nA,3.5', 'Pb 3.5'],
+  ])('%j', (text, reading) => expect(understood(text)).toEqual([reading]));
 
   test('a bracketed value is taken only with its unit', () => {
     const text = 'Cu 0.048 ± 0.003 Mn 1.57 ± 0.02\nAs (40) B (<4) Fe (61.3%)';

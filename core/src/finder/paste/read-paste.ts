@@ -47,6 +47,7 @@ function layoutsOf(text: string): (() => Layout | undefined)[] {
   return [
     ...grids.map((grid) => () => readAcross(grid)),
     ...[...separated, ...grids].map((grid) => () => readDown(grid)),
+    ...separated.filter((_, index) => tables.length === 0 && widths[index] === 1).map((grid) => () => readAcross(grid)),
     () => readPairs(lines),
   ];
 }

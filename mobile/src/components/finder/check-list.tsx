@@ -1,7 +1,7 @@
 import { checkNotes, VERDICT_WORDS, type Alloy, type GradeCheck, type GradeVerdict } from '@billetwise/core';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { alloyCaption } from '@/components/grades/alloy-row';
+import { alloyCaption, alloyKey } from '@/components/grades/alloy-row';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
@@ -47,6 +47,8 @@ const CheckRow = memo(function CheckRow({ alloy, verdict, onOpen, ...lines }: Ro
   );
 });
 
+const MoreButton = memo(Button);
+
 interface Props extends Pick<RowProps, 'onOpen'> {
   title: string;
   checks: readonly GradeCheck[];
@@ -55,13 +57,13 @@ interface Props extends Pick<RowProps, 'onOpen'> {
 
 export function CheckList({ title, checks, whenEmpty, onOpen }: Props): ReactNode {
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const showMore = useCallback(() => setShown((count) => count + SHOWN_PER_STEP), []);
   return (
     <Panel flush title={title} action={<Text variant="mono">{checks.length}</Text>}>
       <View role="list" aria-label={title}>
-        {/* Keyed by place: as the order changes with typing, rows take new words rather than mount again. */}
-        {checks.slice(0, shown).map((check, place) => (
+        {checks.slice(0, shown).map((check) => (
           <CheckRow
-            key={place}
+            key={alloyKey(check.alloy)}
             alloy={check.alloy}
             verdict={check.verdict}
             onOpen={onOpen}
@@ -75,11 +77,11 @@ export function CheckList({ title, checks, whenEmpty, onOpen }: Props): ReactNod
         </Text>
       )}
       {checks.length > shown && (
-        <Button
+        <MoreButton
           label="Show more"
           aria-label={`Show more ${title.toLowerCase()}`}
           variant="ghost"
-          onPress={() => setShown(shown + SHOWN_PER_STEP)}
+          onPress={showMore}
         />
       )}
     </Panel>

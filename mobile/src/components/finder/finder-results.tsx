@@ -22,6 +22,12 @@ import { useFinder } from './use-finder';
 
 const Search = memo(SearchBox);
 
+const Unpin = memo(function Unpin(): ReactNode {
+  const { edit } = useFinder();
+  const unpin = (): void => edit((inputs) => withTarget(inputs, undefined));
+  return <Button label="Unpin" variant="ghost" icon={PinOff} className="-my-1.5 -mr-2" onPress={unpin} />;
+});
+
 function CheckSheet({ check, onClose }: { check: GradeCheck; onClose: () => void }): ReactNode {
   const { edit } = useFinder();
   const closing = (act: () => void) => (): void => {
@@ -44,22 +50,18 @@ function CheckSheet({ check, onClose }: { check: GradeCheck; onClose: () => void
 }
 
 const Results = memo(function Results({ inputs }: { inputs: FinderInputs }): ReactNode {
-  const { alloys, edit } = useFinder();
+  const { alloys } = useFinder();
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<Alloy>();
   const { matches, target } = finderResults(inputs, alloys);
 
   const matching = (checks: GradeCheck[]): readonly GradeCheck[] => searchByAlloy(checks, query, ({ alloy }) => alloy);
-  const unpin = (): void => edit((before) => withTarget(before, undefined));
   const detail = opened && matches && [...matches.met, ...matches.failed].find(({ alloy }) => alloy.id === opened.id);
   const noMatch = query.trim() && 'None of them matches your search.';
   return (
     <>
       {target && (
-        <Panel
-          title={`Target: ${target.alloy.designation}`}
-          action={<Button label="Unpin" variant="ghost" icon={PinOff} className="-my-1.5 -mr-2" onPress={unpin} />}
-        >
+        <Panel title={`Target: ${target.alloy.designation}`} action={<Unpin />}>
           <CheckDetail correctable check={target} />
         </Panel>
       )}

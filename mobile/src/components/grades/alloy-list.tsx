@@ -7,6 +7,9 @@ import { alloyKey } from './alloy-row';
 /** Otherwise FlashList keeps the old first row in place, with better matches out of sight above it. */
 const START_AT_TOP = { disabled: true };
 
+/** Every row drawn out of sight is drawn again on each letter of a search. */
+const DRAWN_AHEAD = 120;
+
 interface Props {
   alloys: readonly Alloy[];
   /** The list returns to its top when this changes. */
@@ -25,6 +28,7 @@ export const AlloyList = memo(function AlloyList({ alloys, query, renderItem, he
       data={alloys}
       renderItem={renderItem}
       keyExtractor={alloyKey}
+      drawDistance={DRAWN_AHEAD}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={START_AT_TOP}

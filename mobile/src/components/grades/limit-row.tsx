@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { RangeBar } from './range-bar';
 
-/** One limit, and where a measured or predicted content lies against it. */
-export function LimitRow({ check }: { check: LimitCheck }): ReactNode {
+function LimitLine({ check }: { check: LimitCheck }): ReactNode {
   const { limit, found, under } = check;
   const broken = isBroken(check);
   const range = limitText({ ...limit, kind: 'element' });
@@ -29,3 +28,6 @@ export function LimitRow({ check }: { check: LimitCheck }): ReactNode {
     </View>
   );
 }
+
+/** One limit, and where a measured or predicted content lies against it. Most checks come out the same after a keystroke. */
+export const LimitRow = memo(LimitLine, (before, after) => JSON.stringify(before) === JSON.stringify(after));
