@@ -1,5 +1,5 @@
 import { formatContentRange, isBroken, limitText, type LimitCheck } from '@billetwise/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { RangeBar } from './range-bar';
