@@ -35,6 +35,7 @@ test('11 pieces of 500 mm from a 6 m bar at 54 cost 4.91 each', () => {
   const inputs = typed(startQuote(blank, { kind: 'component', inputs: component }), { metalPrice: 54 / barsKg! });
   expect(shown(quoteModel, inputs).pricePerPiece).toBe('4.91');
   expect(quoteModel.evaluate(inputs).warnings).toEqual([expect.stringMatching(/no finished weight/)]);
+  expect(JSON.stringify(quoteModel.summarise(inputs, quoteModel.evaluate(inputs)))).not.toMatch(/kg/i);
 });
 
 test('an order is credited only with its recoverable scrap', () => {

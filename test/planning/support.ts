@@ -31,4 +31,3 @@ export const ORDER = typed(
   { ...orderModel.blank('mm'), section: { inputs: HEX }, setup: { inputs: FURNACE } },
   { orderKg: 10_000 },
 );
-export { grade, GRADES } from '../grades/table';

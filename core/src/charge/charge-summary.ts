@@ -2,11 +2,9 @@ import { formatContent, limitText } from '../grades';
 import { formatAmount, formatPlain } from '../numbers';
 import { currencyOf, formatMoney } from '../quote/money';
 import { figureText, type Fact, type Summary, type SummaryTable } from '../tools';
-import type { ChargeOutcome } from './evaluate';
+import type { ChargeOutcome, ChargePlan } from './evaluate';
 import type { ChargeInputs } from './inputs';
 import { percentsText, type Blend } from './melt';
-
-type Plan = NonNullable<ChargeOutcome['plan']>;
 
 function batchFacts({ bath, heatKg }: Blend): Fact[] {
   if (!bath) return [{ label: 'Heat weight', text: `${formatAmount(heatKg)} kg` }];
@@ -17,7 +15,7 @@ function batchFacts({ bath, heatKg }: Blend): Fact[] {
   ];
 }
 
-function metalsTable({ request: { blend, priced }, lines }: Plan, currency: string): SummaryTable {
+function metalsTable({ request: { blend, priced }, lines }: ChargePlan, currency: string): SummaryTable {
   return {
     title: blend.bath ? 'Additions' : 'Charge',
     columns: ['Metal', 'kg', ...(priced ? [`${currency || 'Price'}/kg`, 'Cost'] : [])],
@@ -29,7 +27,7 @@ function metalsTable({ request: { blend, priced }, lines }: Plan, currency: stri
   };
 }
 
-function compositionTable({ check }: Plan): SummaryTable {
+function compositionTable({ check }: ChargePlan): SummaryTable {
   return {
     title: 'Predicted composition',
     columns: ['Element', 'Limit', '%'],

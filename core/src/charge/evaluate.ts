@@ -8,12 +8,17 @@ import { findObstacle } from './obstacle';
 import { readCharge, type ChargeRequest } from './read-charge';
 import { weighCharge, type WeighedCharge } from './weigh';
 
+export interface ChargePlan extends WeighedCharge {
+  request: ChargeRequest;
+  lines: ChargeLine[];
+}
+
 export interface ChargeOutcome extends Outcome {
   /** The inputs are complete, and the solver has yet to answer. */
   solving?: boolean;
   /** Why no charge meets the grade. */
   obstacle?: string;
-  plan?: WeighedCharge & { request: ChargeRequest; lines: ChargeLine[] };
+  plan?: ChargePlan;
 }
 
 function* solveRequest(inputs: ChargeInputs, request: ChargeRequest): Generator<void, Partial<ChargeOutcome>> {

@@ -11,6 +11,7 @@ export {
   type ChargeInputs,
   type ChargeMetal,
 } from './inputs';
+export type { ChargePlan } from './evaluate';
 export { percentsText } from './melt';
 export { chargeModel } from './model';
 export { bathFieldElements, burnOffElements, remainderElement } from './read-charge';

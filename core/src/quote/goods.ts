@@ -20,6 +20,8 @@ export interface Goods {
   /** The price that the customer asked for. */
   soldBy: 'kg' | 'metres' | 'pieces';
   finishedKg: number;
+  /** The finished weight is the stock's, for want of the part's own. */
+  unweighed?: boolean;
   metres?: number;
   /** Not whole where an order in kg is cut to a set length. */
   pieces?: number;
@@ -94,6 +96,7 @@ function ofComponent({ component }: QuoteInputs): Reading {
     ordered: `${formatCount(quantity)} ${quantity === 1 ? 'part' : 'parts'}`,
     soldBy: 'pieces',
     finishedKg: finishedKg ? quantity * finishedKg : metres * kgPerM,
+    unweighed: !finishedKg,
     metres,
     pieces: quantity,
     pieceLength: formatSize(partLengthMm, component.inputs.unit),

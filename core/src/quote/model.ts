@@ -9,7 +9,7 @@ import { blankQuote, quoteInputsSchema, withLastRates, type QuoteInputs } from '
 function summarise({ rawEntries }: QuoteInputs, { goods, prices }: QuoteOutcome): Summary | undefined {
   const total = prices.find(({ id }) => id === 'total');
   if (!goods || !total) return undefined;
-  const { ordered, soldBy, finishedKg, metres, pieceLength, picture } = goods;
+  const { ordered, soldBy, finishedKg, unweighed, metres, pieceLength, picture } = goods;
   const item = rawEntries.item?.trim() || goods.item;
   const customer = rawEntries.customer?.trim();
   return {
@@ -22,12 +22,12 @@ function summarise({ rawEntries }: QuoteInputs, { goods, prices }: QuoteOutcome)
       Item: item,
       Quantity: ordered,
       'Piece length': pieceLength,
-      Weight: soldBy === 'kg' ? undefined : `${formatAmount(finishedKg)} kg`,
+      Weight: soldBy === 'kg' || unweighed ? undefined : `${formatAmount(finishedKg)} kg`,
       Length: soldBy === 'metres' ? undefined : metres && `${formatAmount(metres)} m`,
       'Unit prices': 'Before tax, rounded',
       Terms: rawEntries.terms?.trim(),
     }),
-    results: prices.map(({ working, ...price }) => price),
+    results: prices.filter(({ id }) => !unweighed || id !== 'pricePerKg').map(({ working, ...price }) => price),
     warnings: [],
     picture: picture && { ...picture, die: undefined },
   };

@@ -1,5 +1,5 @@
-import { chargeModel, VERDICT_WORDS } from '@billetwise/core';
-import { useState, type ReactNode } from 'react';
+import { chargeModel, VERDICT_WORDS, type ChargePlan } from '@billetwise/core';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LimitRow } from '@/components/grades/limit-row';
 import { Notice } from '@/components/patterns/notice';
@@ -12,45 +12,46 @@ import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
 const TOTALS = ['meltKg', 'burntKg', 'totalCost'];
 
+const Plan = memo(function Plan({ plan: { request, lines, check } }: { plan: ChargePlan }): ReactNode {
+  const verdict = <Tag label={VERDICT_WORDS[check.verdict]} tone={check.verdict === 'met' ? 'met' : 'warning'} />;
+  return (
+    <>
+      <Remarks />
+      {lines.length === 0 && (
+        <Notice tone="met" text={`The bath already meets ${request.target.designation}. Add nothing.`} />
+      )}
+      <FigureLines
+        title={request.blend.bath ? 'The correction' : 'Weigh out'}
+        ids={['pourOffKg', ...lines.map(({ figure }) => figure.id)]}
+      />
+      <FigureLines ids={TOTALS} />
+      <Panel title="Predicted composition, %" action={verdict}>
+        {check.limits.map((limit, place) => (limit.found?.max ? <LimitRow key={place} check={limit} /> : null))}
+        <Text variant="small">Check a sample before you pour.</Text>
+      </Panel>
+    </>
+  );
+});
+
 export function ChargeResults(): ReactNode {
   const [plan, obstacle, solving] = useWatch(
     useWorksheet(chargeModel),
     ({ outcome }) => [outcome.plan, outcome.obstacle, outcome.solving] as const,
   );
-  // The last answer goes at once, but its room stays, so that the page does not jump at each key.
+  // A plan is drawn between keystrokes. One that is out of date is hidden at once, but its room stays, so that the
+  // page does not jump at each key.
+  const drawn = useDeferredValue(plan);
   const [height, setHeight] = useState(0);
-  const lineIds = plan?.lines.map(({ figure }) => figure.id) ?? [];
+  const isCurrent = drawn === plan;
   return (
     <View
-      className="gap-3"
-      style={{ minHeight: solving ? height : 0 }}
+      style={{ minHeight: solving || !isCurrent ? height : 0 }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       {obstacle ? <Notice tone="error" text={obstacle} /> : null}
-      {plan && (
-        <>
-          <Remarks />
-          {lineIds.length === 0 && (
-            <Notice tone="met" text={`The bath already meets ${plan.request.target.designation}. Add nothing.`} />
-          )}
-          <FigureLines
-            title={plan.request.blend.bath ? 'The correction' : 'Weigh out'}
-            ids={['pourOffKg', ...lineIds]}
-          />
-          <FigureLines ids={TOTALS} />
-          <Panel
-            title="Predicted composition, %"
-            action={
-              <Tag label={VERDICT_WORDS[plan.check.verdict]} tone={plan.check.verdict === 'met' ? 'met' : 'warning'} />
-            }
-          >
-            {plan.check.limits.map((check, place) =>
-              check.found?.max ? <LimitRow key={place} check={check} /> : null,
-            )}
-            <Text variant="small">Check a sample before you pour.</Text>
-          </Panel>
-        </>
-      )}
+      <View className="gap-3" style={{ display: isCurrent ? 'flex' : 'none' }}>
+        {drawn && <Plan plan={drawn} />}
+      </View>
     </View>
   );
 }
