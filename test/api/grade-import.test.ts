@@ -70,6 +70,25 @@ test('a file as Windows saves it, with its keys in another order, is the same ta
   expect((await importFile(text)).unchanged).toBe(294);
 });
 
+test('a row as a spreadsheet exports it is the same grade, unless a number could be read two ways', async () => {
+  const grade = shipped.items.find(({ caution }) => !caution)!;
+  const composition = grade.composition.map((limit) => ({
+    ...limit,
+    element: limit.element.toUpperCase(),
+    min: limit.min ?? null,
+    max: String(limit.max ?? '').replace('.', ','),
+  }));
+  const exported = {
+    ...grade,
+    composition,
+    id: `${grade.id} `,
+    standard: ` ${grade.standard.toLowerCase()}`,
+    caution: '',
+  };
+  expect(await importFile([exported])).toMatchObject({ updated: [], unchanged: 1 });
+  await expect(importFile([{ ...exported, liquidusC: '1,083' }])).rejects.toThrow('liquidusC: ');
+});
+
 test('--dry-run lists the changes and makes none', async () => {
   const [gone, edited, ...rest] = shipped.items;
   const { code, stdout } = await command('--dry-run', '--prune', file(rest), file([{ ...edited, density: 7.77 }]));

@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { byteLimitText, gradeSchema, LIMITS, whyUnstorable, type Grade } from '@billetwise/core';
+import { byteLimitText, LIMITS, whyUnstorable, type Grade } from '@billetwise/core';
 import * as z from 'zod';
 import { OperatorError } from '../../common/run-command';
+import { parseGrade } from './parse-grade';
 
 interface FileRow {
   /** The file, the position in it and the id: enough to find the row. */
@@ -23,8 +24,17 @@ export function checkGradeCount(count: number): void {
   }
 }
 
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const lineAt = (_: string, offset: string): string => `line ${text.slice(0, Number(offset)).split('\n').length}`;
+    throw new Error(`It is not JSON: ${(error as Error).message.replace(/position (\d+).*/, lineAt)}`);
+  }
+}
+
 function parseRows(file: string, bytes: Buffer): FileRow[] {
-  const rows: unknown = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  const rows: unknown = parseJson(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   if (!Array.isArray(rows)) throw new Error('It must hold a list of grades: [{…}, {…}]');
   if (rows.length === 0) throw new Error('It holds no grades');
   return rows.slice(0, LIMITS.grades + 1).map((value, index) => {
@@ -39,13 +49,17 @@ function checkRows(rows: FileRow[], problems: string[]): Grade[] {
     if (id && firstPlaces.has(id)) problems.push(`${place}: id: It is already used by ${firstPlaces.get(id)}`);
     else if (id) firstPlaces.set(id, place);
 
-    const { data: grade, error } = gradeSchema.safeParse(value);
+    const unstorable = Object.entries(value ?? {}).flatMap(([field, content]) => {
+      const cause = whyUnstorable(content);
+      return cause ? `${place}: ${field}: ${cause}` : [];
+    });
+    if (unstorable.length > 0) {
+      problems.push(unstorable.join('\n'));
+      return [];
+    }
+    const { data: grade, error } = parseGrade(value);
     for (const { path, message } of error?.issues ?? []) {
       problems.push([place, z.core.toDotPath(path), message].filter(Boolean).join(': '));
-    }
-    for (const [field, content] of Object.entries(grade ?? {})) {
-      const cause = whyUnstorable(content);
-      if (cause) problems.push(`${place}: ${field}: ${cause}`);
     }
     return grade ?? [];
   });
