@@ -20,7 +20,7 @@ export class SmsStandIn implements SmsSender {
     const server = app.getHttpAdapter().getInstance();
     server.get<{ Querystring: { phone?: string } }>(
       '/dev/sms',
-      { config: { cors: false } },
+      { config: { cors: false } as object },
       ({ socket, query }, reply) => {
         // A "+" that was not escaped arrives as a space.
         const phone = normalisePhone(String(query.phone).replace(/^[ +]*/, '+'));

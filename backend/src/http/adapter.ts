@@ -6,6 +6,7 @@ import helmet from 'helmet';
 import { ApiError } from '../common/api-error';
 import type { Log } from '../common/log';
 import type { Settings } from '../config/settings';
+import { bearerToken } from '../modules/auth/access';
 import { acceptBodies } from './bodies';
 import { sendRefusal } from './refusal.filter';
 import { serveWebApp } from './web-app';
@@ -21,15 +22,17 @@ const LONGEST_PATH = 16_384;
 
 function secureHeaders(server: FastifyInstance): void {
   const pickedImages = ["'self'", 'blob:', 'data:'];
-  const setHeaders = helmet({
+  const protectPage = helmet({
     contentSecurityPolicy: {
       // The proxy in front chooses the scheme.
       directives: { imgSrc: pickedImages, connectSrc: pickedImages, upgradeInsecureRequests: null },
     },
   });
   server.addHook('onRequest', (request, reply, done) => {
-    reply.header('Cache-Control', 'no-store');
-    setHeaders(request.raw, reply.raw, () => done());
+    reply.header('Cache-Control', 'no-store').header('X-Content-Type-Options', 'nosniff');
+    // A browser sends no bearer token when it loads a page, and the other headers matter only there.
+    if (bearerToken(request)) done();
+    else protectPage(request.raw, reply.raw, () => done());
   });
 }
 

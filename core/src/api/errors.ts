@@ -9,7 +9,6 @@ export const ERROR_STATUS = {
   not_found: 404,
   conflict: 409,
   too_large: 413,
-  unsupported_type: 415,
   account_full: 422,
   resend_too_soon: 429,
   locked_out: 429,
