@@ -19,7 +19,8 @@ import {
   type Summary,
   type ToolModel,
 } from '@billetwise/core';
-import { FURNACE, grade, GRADES, HEX, ORDER, typed } from '../planning/support';
+import { grade, GRADES } from '../grades/table';
+import { FURNACE, HEX, ORDER, typed } from '../planning/support';
 
 function summary<I extends Entries>(model: ToolModel<I>, inputs: I, entries: Record<string, string | number> = {}) {
   const filled = typed(inputs, entries);

@@ -22,6 +22,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
 import { useWide } from '@/hooks/use-wide';
 import type { Photo } from '@/lib/images/photo';
 import { PlacedPhoto } from './placed-photo';
@@ -44,6 +45,7 @@ interface Props {
   onDrag?: (from: Point, pixel: number) => Drag | undefined;
   /** Buttons to stand beside those of the zoom. */
   tools?: ReactNode;
+  caption?: (pixel: number) => string | undefined;
   children?: (pen: CanvasPen, pixel: number) => ReactNode;
 }
 
@@ -57,6 +59,7 @@ export function ZoomCanvas({
   onTap,
   onDrag,
   tools,
+  caption,
   children,
 }: Props): ReactNode {
   const [canvas, onLayout] = useCanvasSize();
@@ -90,6 +93,7 @@ export function ZoomCanvas({
     },
   });
 
+  const note = caption?.(pixel);
   const middle = centreOfCanvas(canvas);
   const zoomBy = (factor: number): void =>
     setZoom(moveZoom(zoom, canvas, factor, focus ? pen.place(focus) : middle, middle));
@@ -108,6 +112,11 @@ export function ZoomCanvas({
           {photo && <PlacedPhoto photo={photo} toCanvas={photoToCanvas} />}
           <View className="pointer-events-none absolute inset-0">
             <Svg {...canvas}>{children?.(pen, pixel)}</Svg>
+            {note ? (
+              <Text variant="small" tone="ink" className="absolute left-0 top-0 bg-page/80 px-2 py-1">
+                {note}
+              </Text>
+            ) : null}
           </View>
         </View>
       </GestureDetector>

@@ -3,6 +3,7 @@ import {
   distanceBetween,
   fitContours,
   fitImage,
+  formatSize,
   gridStepMm,
   gripOfPart,
   movePart,
@@ -71,6 +72,11 @@ export function OutlineCanvas({ editing, unit, photo, faultAt }: Props): ReactNo
   const snap = (point: Point, pixel: number): Point =>
     photo ? point : snapToGrid(point, gridStepMm(SNAP_PX * pixel, unit));
 
+  function caption(pixel: number): string | undefined {
+    if (placing?.corners.length === 0) return 'Tap the first corner';
+    return photo || tracing.unscaled ? undefined : `Grid ${formatSize(gridStepMm(GRID_PX * pixel, unit), unit)}`;
+  }
+
   function tap(at: Point, pixel: number): void {
     if (!placing) return editing.select(partAt(tracing, at, REACH_PX * pixel));
     const { corners } = placing;
@@ -104,6 +110,7 @@ export function OutlineCanvas({ editing, unit, photo, faultAt }: Props): ReactNo
       fit={fit}
       grips={grips}
       focus={selected ? gripOfPart(tracing, selected) : faultAt}
+      caption={caption}
       onTap={tap}
       onDrag={drag}
       tools={<Tools editing={editing} />}

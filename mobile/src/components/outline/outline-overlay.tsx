@@ -40,7 +40,9 @@ function Selected({ pen, tracing, selected }: Props): ReactNode {
 export function OutlineOverlay(props: Props): ReactNode {
   const { pen, tracing, placing, faultAt } = props;
   const rings = ringsOf(tracing);
-  const points = placing?.corners ?? rings.flat();
+  const handles = (placing ? [placing.corners] : rings).map((ring) =>
+    pen.dots(ring, ring.length > MOST_LARGE_DOTS ? 2 : 3.5),
+  );
   const suggested = tracing.suggestion ? [tracing.suggestion.from, tracing.suggestion.to] : [];
   return (
     <G fill="none" stroke={colors.tick} strokeWidth={1.5} strokeLinejoin="round">
@@ -51,7 +53,7 @@ export function OutlineOverlay(props: Props): ReactNode {
         <Path d={pen.line(suggested) + pen.dots(suggested, 2)} stroke={SUGGESTED} strokeWidth={3} />
       )}
       {placing && <Path d={pen.line(placing.corners) + pen.dots(placing.corners.slice(0, 1), 9)} strokeWidth={2} />}
-      <Path d={pen.dots(points, points.length > MOST_LARGE_DOTS ? 2 : 3.5)} fill={PAPER} strokeWidth={1.2} />
+      <Path d={handles.join('')} fill={PAPER} strokeWidth={1.2} />
       <Selected {...props} />
       {faultAt && (
         <Path

@@ -21,7 +21,7 @@ import { PartPhoto } from './part-photo';
 
 const TIPS = [
   'Lay one part on its side, on plain paper',
-  'Shoot from straight above, in even light',
+  'Shoot all of it from straight above, in soft light',
   'Or use its drawing, with every view in frame',
 ];
 
