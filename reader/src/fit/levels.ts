@@ -1,8 +1,8 @@
-import { type Contours, type Point, type Ring, ringsOf, withoutRepeats } from '@billetwise/core';
+import { type Contours, directionTo, type Point, type Ring, ringsOf } from '@billetwise/core';
 import simplify from 'simplify-js';
 import { boxAround } from '../raster/box';
 import { bestOf, median } from '../raster/statistics';
-import { type Axis, type Extent, extentOf, perAxis } from '../scale/span';
+import { type Axis, type Extent, extentOf, lengthOf, otherAxis, perAxis } from '../scale/span';
 
 /** Along each axis, the places that a dimension of an outline could run to. */
 export interface Levels {
@@ -16,32 +16,47 @@ export interface Levels {
 const ROUGHNESS_PX = 1.6;
 /** An edge is level when it rises by less than this, and is this long. */
 const LEVEL_SLOPE = 0.03;
+const MOST_RISE_PX = 8;
 const SHORTEST_EDGE_PX = 7;
 /** Edges nearer than this are in line. */
 export const SAME_LEVEL_PX = 2.5;
 /** A stub of an extension line stands this far proud of an edge. */
 const STUB_PX = 5;
-/** The finished outline stays this close to the traced one: under 1 % of the area, even on a thin curved wall. */
-const FINISH_PX = 0.45;
+const LEAST_TURN = Math.PI / 7;
 
 /** Douglas-Peucker from the ring's outermost point, since the starting point is always kept. */
-function simplifyRing(ring: Ring, tolerancePx: number): Ring {
+export function simplifyRing(ring: Ring, tolerancePx: number): Ring {
   const start = ring.indexOf(bestOf(ring, ({ x, y }) => x + y) ?? ring[0]);
   return simplify([...ring.slice(start), ...ring.slice(0, start + 1)], tolerancePx, true).slice(0, -1);
 }
 
-function flatEdges(ring: Ring, corners: Ring, axis: Axis): { level: number; lengthPx: number }[] {
-  const other = axis === 'x' ? 'y' : 'x';
+/** Under `x`, a ring's upright edges: each at a level of x, running from one y to another. Likewise under `y`. */
+export function flatEdges(ring: Ring): Record<Axis, { level: number; from: number; to: number }[]> {
+  const corners = simplifyRing(ring, ROUGHNESS_PX);
   const places = new Map(ring.map((point, i) => [point, i]));
-  return corners.flatMap((from, i) => {
-    const to = corners[(i + 1) % corners.length];
-    const lengthPx = Math.abs(to[other] - from[other]);
-    if (lengthPx < SHORTEST_EDGE_PX || Math.abs(to[axis] - from[axis]) > ROUGHNESS_PX + LEVEL_SLOPE * lengthPx)
-      return [];
-    const [first, last] = [places.get(from) ?? 0, places.get(to) ?? 0];
-    const points = first < last ? ring.slice(first, last) : [...ring.slice(first), ...ring.slice(0, last)];
-    return [{ level: median(points.map((point) => point[axis])), lengthPx }];
-  });
+  return perAxis((axis) =>
+    corners.flatMap((start, i) => {
+      const end = corners[(i + 1) % corners.length];
+      const { from, to } = extentOf(boxAround([start, end]), otherAxis(axis));
+      if (
+        to - from < SHORTEST_EDGE_PX ||
+        Math.abs(end[axis] - start[axis]) > ROUGHNESS_PX + Math.min(MOST_RISE_PX, LEVEL_SLOPE * (to - from))
+      )
+        return [];
+      const [first, last] = [places.get(start) ?? 0, places.get(end) ?? 0];
+      const points = first < last ? ring.slice(first, last) : [...ring.slice(first), ...ring.slice(0, last)];
+      return [{ level: median(points.map((point) => point[axis])), from, to }];
+    }),
+  );
+}
+
+/** Any point of a curve would meet some extension line by chance. */
+function isCorner(point: Point, i: number, ring: Ring): boolean {
+  const [before, after] = [
+    directionTo(ring.at(i - 1) ?? point, point),
+    directionTo(point, ring[(i + 1) % ring.length]),
+  ];
+  return before.x * after.x + before.y * after.y < Math.cos(LEAST_TURN);
 }
 
 export function nearestLevel(levels: readonly number[], position: number, withinPx: number): number | undefined {
@@ -54,8 +69,8 @@ export function nearestLevel(levels: readonly number[], position: number, within
 /** `known` are the extents of circles and standard shapes, which are measured better than any one edge. */
 export function findLevels(contours: Contours, known: Extent[]): Levels {
   const rings = ringsOf(contours).map((ring) => ({
-    ring,
-    corners: simplifyRing(ring, ROUGHNESS_PX),
+    flats: flatEdges(ring),
+    corners: simplifyRing(ring, ROUGHNESS_PX).filter(isCorner),
     box: boxAround(ring),
   }));
   const edges = perAxis((axis) => {
@@ -65,8 +80,8 @@ export function findLevels(contours: Contours, known: Extent[]): Levels {
     };
     for (const { from, to } of known.filter((extent) => extent.axis === axis))
       for (const end of [from, to]) add(end, SAME_LEVEL_PX);
-    const flats = rings.flatMap(({ ring, corners }) => flatEdges(ring, corners, axis));
-    for (const { level } of flats.sort((a, b) => b.lengthPx - a.lengthPx)) add(level, SAME_LEVEL_PX);
+    const flats = rings.flatMap((ring) => ring.flats[axis]);
+    for (const { level } of flats.sort((a, b) => lengthOf(b) - lengthOf(a))) add(level, SAME_LEVEL_PX);
     for (const { from, to } of rings.map(({ box }) => extentOf(box, axis)))
       for (const end of [from, to]) add(end, STUB_PX);
     return levels.sort((a, b) => a - b);
@@ -78,20 +93,4 @@ export function findLevels(contours: Contours, known: Extent[]): Levels {
     ]),
   );
   return { edges, corners };
-}
-
-/** A traced ring with few points: straight where it runs along an edge, and smooth elsewhere. */
-export function tidyRing(ring: Ring, { edges }: Levels): Ring {
-  const at = (i: number): Point => ring[(i + ring.length) % ring.length];
-  const smooth = ring.map((point, i) =>
-    perAxis((axis) => {
-      const level = nearestLevel(edges[axis], point[axis], ROUGHNESS_PX);
-      const runsAlong = (way: number): boolean =>
-        Math.abs(at(i + way * SHORTEST_EDGE_PX)[axis] - (level ?? NaN)) <= ROUGHNESS_PX;
-      return level !== undefined && (runsAlong(1) || runsAlong(-1))
-        ? level
-        : [-2, -1, 0, 1, 2].reduce((sum, step) => sum + at(i + step)[axis] / 5, 0);
-    }),
-  );
-  return withoutRepeats(simplifyRing(smooth, FINISH_PX));
 }

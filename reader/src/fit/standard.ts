@@ -13,7 +13,7 @@ import {
 } from '@billetwise/core';
 import { type Box, boxAround, boxHeight, boxWidth, longSide } from '../raster/box';
 import { quantile, ratio } from '../raster/statistics';
-import { type Extent, extentOf, lengthOf, pointAt } from '../scale/span';
+import { type Extent, extentOf, lengthOf, otherAxis, pointAt } from '../scale/span';
 import { findCircles } from './circles';
 import { type Gauged, GAUGES, type StandardShape } from './gauges';
 import { findLevels } from './levels';
@@ -36,10 +36,11 @@ export interface Standard extends Gauged {
 const LIES: Lie[] = [false, true].flatMap((swaps) =>
   [true, false].flatMap((flipsY) => [false, true].map((flipsX) => ({ swaps, flipsX, flipsY }))),
 );
-/** The outline keeps this close to the shape, in pixels and as a share of its size. Nicks may stray by a few times that. */
+/** The outline keeps this close to the shape, in pixels and as a share of its size. Nicks may stray further. */
 const CLOSE_PX = 1.2;
-const CLOSE_SHARE = 0.003;
-const NICK = 3;
+/** A hex has too few level lines for a photo of it to be straightened fully. */
+const CLOSE_SHARE = { clean: 0.003, photo: 0.007, keystoned: 0.02 };
+const NICK_PX = 7;
 const SAME_AREA = 1.05;
 /** How far the drawn width over height may differ from the shape's own: in an export, and in a slanted photo. */
 const SAME_ASPECT = { clean: 1.015, photo: 1.06 };
@@ -84,7 +85,7 @@ function follows(traced: Ring, model: Ring, closePx: number): boolean {
         Infinity,
       ),
     );
-  return quantile(strays, 0.9) <= closePx && quantile(strays, 1) <= NICK * closePx;
+  return quantile(strays, 0.9) <= closePx && quantile(strays, 1) <= closePx + NICK_PX;
 }
 
 /** A ring's bounds without the nicks that stand proud of it. */
@@ -103,16 +104,18 @@ export function recogniseShape(contours: Contours, isPhoto: boolean): Standard |
   }));
   const bore = hole && (hole.isRound ? 'round' : 'same');
 
-  for (const lie of LIES) {
-    const laid = mapContours(contours, (point) => layDown(point, lie, box));
-    const [width, height] = lie.swaps ? [boxHeight(box), boxWidth(box)] : [boxWidth(box), boxHeight(box)];
-    const onPage = ({ axis, from, to }: Extent): Extent =>
-      extentOf(
-        boxAround([from, to].map((end) => putBack(pointAt(axis, end, 0), lie, box))),
-        (axis === 'x') === lie.swaps ? 'y' : 'x',
-      );
-
-    for (const shape of Object.keys(GAUGES) as (keyof typeof GAUGES)[]) {
+  const lays = LIES.map((lie) => ({ lie, laid: mapContours(contours, (point) => layDown(point, lie, box)) }));
+  for (const shape of Object.keys(GAUGES) as (keyof typeof GAUGES)[]) {
+    const closePx =
+      CLOSE_PX +
+      longSide(box) * (!isPhoto ? CLOSE_SHARE.clean : shape === 'hex' ? CLOSE_SHARE.keystoned : CLOSE_SHARE.photo);
+    for (const { lie, laid } of lays) {
+      const [width, height] = lie.swaps ? [boxHeight(box), boxWidth(box)] : [boxWidth(box), boxHeight(box)];
+      const onPage = ({ axis, from, to }: Extent): Extent =>
+        extentOf(
+          boxAround([from, to].map((end) => putBack(pointAt(axis, end, 0), lie, box))),
+          lie.swaps ? otherAxis(axis) : axis,
+        );
       const { radiiPx, circle, tie, ...gauged } = GAUGES[shape]({ ring: laid.outline, width, height });
       const sizes = {
         ...mapSizes(gauged.sizes, onPage),
@@ -120,6 +123,7 @@ export function recogniseShape(contours: Contours, isPhoto: boolean): Standard |
       };
       const own = standardContours(shape, { ...mapSizes(sizes, lengthOf), ...radiiPx }, bore);
       if (!own) continue;
+
       const bounds = boundsOf(own.outline);
       const model = mapContours(own, ({ x, y }) => ({
         x: ((x - bounds.minX) * width) / bounds.width,
@@ -128,7 +132,7 @@ export function recogniseShape(contours: Contours, isPhoto: boolean): Standard |
       const fits =
         ratio(bounds.width / bounds.height, width / height) <= (isPhoto ? SAME_ASPECT.photo : SAME_ASPECT.clean) &&
         ratio(contoursArea(model), contoursArea(laid)) <= SAME_AREA &&
-        ringsOf(laid).every((ring, i) => follows(ring, ringsOf(model)[i], CLOSE_PX + CLOSE_SHARE * longSide(box)));
+        ringsOf(laid).every((ring, i) => follows(ring, ringsOf(model)[i], closePx));
       if (fits)
         return {
           shape,

@@ -26,8 +26,7 @@ function framedFaces(faces: Faces, numbers: PrintedNumber[]): number[] {
       );
       return (
         boxArea(box) >= LEAST_FRAME_SHARE * faces.labels.length &&
-        held.length > 0 &&
-        2 * within.length > numbers.length &&
+        (held.length > 0 ? 2 * within.length > numbers.length : within.length === numbers.length) &&
         corners.filter((corner) => faceAt(faces, corner) === label).length >= 2 &&
         faces.components.some((other) => other.label !== label && shareInside(other.box, box) === 1)
       );

@@ -15,6 +15,8 @@ export interface Candidate {
   box: Box;
   /** The width of the line drawn around it. The contours run along the middle of that line. */
   strokePx: number;
+  /** For a bare outline: the length of line that looks like outline too, and that it leaves unexplained. */
+  strayPx?: number;
 }
 
 /** A section is at least this many text heights across. */

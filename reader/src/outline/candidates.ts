@@ -4,6 +4,7 @@ import type { Dimensioning } from '../scale/spans';
 import type { PrintedNumber } from '../text/numbers';
 import type { Candidate } from './candidate';
 import { bodiesOf, bodyCandidate, findFaces } from './faces';
+import { withoutFatInk } from './fat-ink';
 import { hatchedFaces } from './hatched';
 import { outlinedBodies } from './outlined';
 import { solidCandidates } from './solid';
@@ -18,14 +19,18 @@ export function findCandidates(page: Page, dimensioning: Dimensioning, numbers: 
   const { textPx, thinPx } = dimensioning;
   const faces = findFaces(page);
   return [
-    ...solidCandidates(page, thinPx, textPx).filter((candidate) => !isPenLine(candidate, dimensioning)),
+    ...solidCandidates(page, thinPx, textPx)
+      .filter((candidate) => !isPenLine(candidate, dimensioning))
+      .map((solid) => withoutFatInk(solid, dimensioning)),
     ...tintedCandidates(page, textPx),
-    ...bodiesOf(faces, hatchedFaces(faces), textPx).flatMap((body) =>
+    ...bodiesOf(faces, hatchedFaces(faces), dimensioning).flatMap((body) =>
       bodyCandidate('hatched', page, faces, body, textPx),
     ),
-    ...outlinedBodies(faces, dimensioning, numbers)
+    ...outlinedBodies(page.ink, faces, dimensioning, numbers)
       .slice(0, MOST_OUTLINED)
-      .flatMap((body) => bodyCandidate('outlined', page, faces, body, textPx))
+      .flatMap(({ body, strayPx }) =>
+        bodyCandidate('outlined', page, faces, body, textPx).map((one) => ({ ...one, strayPx })),
+      )
       .filter(({ strokePx }) => strokePx <= 1.5 * THICKEST_STROKE_PX),
   ];
 }

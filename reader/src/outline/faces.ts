@@ -6,6 +6,7 @@ import { Groups } from '../raster/groups';
 import { spreadLabels } from '../raster/morphology';
 import { invert } from '../raster/raster';
 import { sumOf } from '../raster/statistics';
+import type { Dimensioning } from '../scale/spans';
 import { type Candidate, largestPieces, toCandidate } from './candidate';
 import { type Stroke, strokeAlong } from './stroke';
 
@@ -32,8 +33,11 @@ const STRAIGHT_SHARE = 0.003;
 const GROWTH_PX = 24;
 /** Faces that share less border than this many stroke widths only touch, as a hollow arrowhead does at its tip. */
 const LEAST_JOINT = 2;
+/** No arrowhead is drawn with a pen this much wider than the dimension lines. */
+const OUTLINE_PEN = 1.7;
 
-function directionOf(points: Point[]): number | undefined {
+/** From 0 up to 180, or undefined where the points are not in line. */
+export function directionOf(points: Point[]): number | undefined {
   const mean = (value: (point: Point) => number): number => sumOf(points, value) / points.length;
   const [x, y] = [mean((point) => point.x), mean((point) => point.y)];
   const [xx, yy, xy] = [mean((p) => (p.x - x) ** 2), mean((p) => (p.y - y) ** 2), mean((p) => (p.x - x) * (p.y - y))];
@@ -74,10 +78,17 @@ export function faceAt({ width, labels }: Faces, { x, y }: Point): number {
 }
 
 /** The largest connected bodies that these faces form. */
-export function bodiesOf(faces: Faces, metal: ReadonlySet<number>, textPx: number): Component[][] {
+export function bodiesOf(faces: Faces, metal: ReadonlySet<number>, { textPx, thinPx }: Dimensioning): Component[][] {
+  const pens: number[] = [];
+  for (const { between, widthPx } of faces.borders.toSorted((a, b) => a.points.length - b.points.length))
+    for (const face of between) pens[face] = widthPx;
   const joined = new Groups(faces.components.length + 1);
   for (const { between, points, widthPx } of faces.borders) {
-    if (between.every((face) => metal.has(face)) && points.length > LEAST_JOINT * widthPx) joined.join(...between);
+    if (
+      between.every((face) => metal.has(face)) &&
+      (points.length > LEAST_JOINT * widthPx || between.every((face) => pens[face] > OUTLINE_PEN * thinPx))
+    )
+      joined.join(...between);
   }
   const bodies = joined.split(
     faces.components.filter(({ label }) => metal.has(label)),

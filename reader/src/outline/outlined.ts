@@ -1,15 +1,19 @@
+import type { Point } from '@billetwise/core';
+import { joinBoxes } from '../raster/box';
 import type { Component } from '../raster/components';
 import { Groups } from '../raster/groups';
 import { type Mask, valueAt } from '../raster/raster';
-import { sumOf } from '../raster/statistics';
+import { bestOf, sumOf } from '../raster/statistics';
 import { isMarked } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
 import type { PrintedNumber } from '../text/numbers';
 import { cutThrough, looseLines } from './annotation';
-import { bodiesOf, type Border, type Faces } from './faces';
+import { detailCircleBorders } from './detail-circle';
+import { bodiesOf, type Border, directionOf, type Faces } from './faces';
 
 /** What a pixel of border says for metal on one side and air on the other. A bend is the outline's own mark. */
 const EVIDENCE = { bent: { firm: 1, loose: 0.35 }, straight: { firm: 0.25, loose: -0.1 } };
+const OTHER_PEN = -1;
 /** An outline pen is at least this much heavier than the next lighter one. */
 const HEAVIER = 1.25;
 /** A shorter border is mostly junction, and shows no pen. */
@@ -36,9 +40,21 @@ function penLimits(borders: Border[]): number[] {
   ];
 }
 
-function evidenceOf({ points, angleDeg }: Border, loose: Mask): number {
-  const worth = angleDeg === undefined ? EVIDENCE.bent : EVIDENCE.straight;
-  return sumOf(points, ({ x, y }) => (valueAt(loose, x, y) ? worth.loose : worth.firm));
+/** Borders that part the same two groups of faces are one line, bent or straight as a whole. */
+function evidenceOf(borders: Border[], groups: Groups, loose: Mask): number[] {
+  const keys = borders.map(({ between }) =>
+    between
+      .map((face) => groups.rootOf(face))
+      .sort()
+      .join(),
+  );
+  const lines: Record<string, Point[][]> = {};
+  borders.forEach(({ points }, i) => (lines[keys[i]] ??= []).push(points));
+  const straight = new Set(Object.keys(lines).filter((key) => directionOf(lines[key].flat()) !== undefined));
+  return borders.map(({ points }, i) => {
+    const worth = straight.has(keys[i]) ? EVIDENCE.straight : EVIDENCE.bent;
+    return sumOf(points, ({ x, y }) => (valueAt(loose, x, y) ? worth.loose : worth.firm));
+  });
 }
 
 /** Calls each face metal or air so that as much evidence as possible lies between the two: a greedy maximum cut. */
@@ -72,26 +88,49 @@ function metalFaces(faces: Faces, groups: Groups, evidence: number[]): Set<numbe
   return new Set([...links.keys()].filter((face) => isMetal[groups.rootOf(face)]));
 }
 
+/** The length of bent line, in the outline's own pen and within its bounds, that a body leaves out of its outline. */
+function strayLength(body: Component[], borders: Border[], loose: Mask): number {
+  const inside = new Set(body.map(({ label }) => label));
+  const isEdge = ({ between: [a, b] }: Border): boolean => inside.has(a) !== inside.has(b);
+  const pen = bestOf(borders.filter(isEdge), ({ points }) => points.length)?.weightPx ?? 0;
+  const { left, top, right, bottom } = joinBoxes(body.map(({ box }) => box));
+  const strays = borders.filter(
+    (border) => !isEdge(border) && border.angleDeg === undefined && border.weightPx > pen / HEAVIER,
+  );
+  return sumOf(
+    strays,
+    ({ points }) =>
+      points.filter(({ x, y }) => x > left && x < right && y > top && y < bottom && !valueAt(loose, x, y)).length,
+  );
+}
+
 /** Sections drawn as a bare outline, for each pen that might be the outline's. The heaviest pen's come first. */
 export function outlinedBodies(
+  ink: Mask,
   faces: Faces,
-  { spans, dimensionLines, lines, textPx }: Dimensioning,
+  dimensioning: Dimensioning,
   numbers: PrintedNumber[],
-): Component[][] {
+): { body: Component[]; strayPx: number }[] {
+  const { spans, dimensionLines, lines } = dimensioning;
   const strong = spans.filter(({ isStrong }) => isStrong);
+  const details = new Set(detailCircleBorders(faces.borders, ink));
+  const drawn = faces.borders.filter((border) => !details.has(border));
   // A bare bracket may be an edge with its length written beside it, and a barb may pass for an arrowhead.
   const cuttings = [[...strong, ...dimensionLines], strong, strong.filter(isMarked)].map((cut) => {
-    const loose = looseLines(faces, cutThrough(faces, cut, numbers), lines);
-    return { cut, evidence: faces.borders.map((border) => evidenceOf(border, loose)) };
+    const groups = cutThrough(faces, cut, numbers);
+    const loose = looseLines(faces, groups, lines);
+    return { groups, loose, evidence: evidenceOf(faces.borders, groups, loose) };
   });
   const bodies = penLimits(faces.borders)
     .sort((a, b) => b - a)
     .flatMap((limit) =>
-      cuttings.flatMap(({ cut, evidence }) => {
-        const groups = cutThrough(faces, cut, numbers);
-        for (const { between, weightPx } of faces.borders) if (weightPx < limit) groups.join(...between);
-        return bodiesOf(faces, metalFaces(faces, groups, evidence), textPx);
+      cuttings.flatMap(({ groups, evidence }) => {
+        const inPen = faces.borders.map((border, i) =>
+          border.weightPx < limit || details.has(border) ? OTHER_PEN * border.points.length : evidence[i],
+        );
+        return bodiesOf(faces, metalFaces(faces, groups, inPen), dimensioning);
       }),
     );
-  return [...new Map(bodies.map((body) => [body.map(({ label }) => label).join(), body])).values()];
+  const distinct = new Map(bodies.map((body) => [body.map(({ label }) => label).join(), body]));
+  return [...distinct.values()].map((body) => ({ body, strayPx: strayLength(body, drawn, cuttings[0].loose) }));
 }

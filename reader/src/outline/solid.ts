@@ -5,6 +5,7 @@ import { dilate, distanceTo } from '../raster/morphology';
 import { blank, countSet, crop, darkerThan, invert } from '../raster/raster';
 import { ratio } from '../raster/statistics';
 import { type Candidate, largestPieces, toCandidate } from './candidate';
+import { meanWallPx } from './pen-line';
 
 /** Halfway from a dark fill to paper, where a blurred edge truly lies. Grey dimension lines are lighter. */
 const EDGE_LEVEL = 140;
@@ -34,8 +35,12 @@ export function solidCandidates(page: Page, thinPx: number, textPx: number): Can
       for (let i = 0; i < inked.length; i++) mask.data[i] &= inked[i];
       const area = countSet(mask);
       if (areas.some((other) => ratio(area, other) < SAME_AREA)) return [];
-      areas.push(area);
-      return toCandidate('solid', page, mask, within, textPx);
+      // A wall that only just survives has been worn through in places.
+      const whole = toCandidate('solid', page, mask, within, textPx).filter(
+        ({ contours }) => meanWallPx(contours) > 2 * radiusPx + 1,
+      );
+      if (whole.length > 0) areas.push(area);
+      return whole;
     });
   });
 }

@@ -72,14 +72,27 @@ export function close(mask: Mask, radiusPx: number): Mask {
   return erode(dilate(mask, radiusPx), radiusPx);
 }
 
-/** A grey closing: dark strokes narrower than the window, a power of two, take the tone on either side of them. */
-export function withoutStrokes({ width, height, data: source }: Grey, windowPx: number): Grey {
-  const data = Uint8Array.from(source);
-  const shifts: number[] = [];
-  for (let shift = 1; shift < windowPx; shift *= 2) shifts.push(shift, shift * width);
-  for (const shift of shifts)
-    for (let i = 0; i < data.length - shift; i++) data[i] = Math.max(data[i], data[i + shift]);
-  for (const shift of shifts)
-    for (let i = data.length - 1; i >= shift; i--) data[i] = Math.min(data[i], data[i - shift]);
-  return { width, height, data };
+/** Each pixel becomes the lightest or darkest in a window around it. The window's side is a power of two. */
+function extremeNear({ width, height, data: source }: Grey, windowPx: number, extreme: 'lightest' | 'darkest'): Grey {
+  // An even window is off centre. The two kinds lean opposite ways, so that one undoes the other.
+  const lead = (windowPx / 2 - Number(extreme === 'lightest')) * (width + 1);
+  const data = new Uint8Array(lead + source.length).fill(source[0], 0, lead);
+  data.set(source, lead);
+  for (let side = 1; side < windowPx; side *= 2) {
+    for (const shift of [side, side * width]) {
+      const end = data.length - shift;
+      if (extreme === 'lightest') for (let i = 0; i < end; i++) data[i] = Math.max(data[i], data[i + shift]);
+      else for (let i = 0; i < end; i++) data[i] = Math.min(data[i], data[i + shift]);
+    }
+  }
+  return { width, height, data: data.subarray(0, source.length) };
+}
+
+export function darkestNear(grey: Grey, windowPx: number): Grey {
+  return extremeNear(grey, windowPx, 'darkest');
+}
+
+/** A grey closing: dark strokes narrower than the window take the tone on either side of them. */
+export function withoutStrokes(grey: Grey, windowPx: number): Grey {
+  return darkestNear(extremeNear(grey, windowPx, 'lightest'), windowPx);
 }

@@ -1,15 +1,18 @@
-import { type Box, boxCentre, boxGap, transposeBox } from '../raster/box';
+import { fillHoles } from '../raster/components';
+import { type Box, boxArea, boxAround, growBox, boxCentre, boxGap, transposeBox } from '../raster/box';
 import { type Mask, transpose } from '../raster/raster';
 import { bestOf, median } from '../raster/statistics';
 import type { PrintedNumber } from '../text/numbers';
 import { findLines, levelAt, type Line } from './lines';
-import { AXES, type Axis, isMarked, lengthOf, type Span, type Stretch } from './span';
+import { AXES, type Axis, isMarked, lengthOf, otherAxis, type Span, type Stretch } from './span';
 import { findStretches, type LinedStretch } from './stretches';
 
 export interface Dimensioning {
   spans: Span[];
   /** Every line with arrows or ticks at both ends, whether or not its number was read. */
   dimensionLines: Stretch[];
+  /** Those of them that no number sits on, the longest first. */
+  unclaimed: Stretch[];
   /** The level strokes under `x`, and under `y` the upright ones, with x and y swapped. */
   lines: Record<Axis, Line[]>;
   /** The usual height of a digit. */
@@ -34,9 +37,12 @@ const END_WEIGHTS: Record<Stretch['ends'], number> = {
 };
 /** A bare line that stops at its two extension lines, with the number in its middle. */
 const BRACKET_WEIGHT = 0.75;
+const SHOULDER_WEIGHT = 0.75;
 const LEADER_WEIGHT = 0.3;
 const LEAST_STRONG_WEIGHT = 0.5;
 const USUAL_THIN_PX = 3;
+/** In square text heights: a three-cornered space under this is a hollow arrowhead, which would break its line. */
+const HOLLOW_ARROW = 0.5;
 
 const boxAlong = (axis: Axis, { word }: PrintedNumber): Box => (axis === 'x' ? word.box : transposeBox(word.box));
 
@@ -48,8 +54,9 @@ function weigh(stretch: LinedStretch, number: PrintedNumber): number {
   // Level text may label an upright dimension. Turned text always runs along its own.
   if (aside > BESIDE || (angleDeg !== 0 && (stretch.axis === 'x' || Math.abs(angleDeg) !== 90))) return 0;
   const reach = BEYOND * heightPx;
+  const widest = ends === 'arrows' ? LEADER * heightPx : 2 * reach;
   const isBroken = stretch.breaks.some(
-    ([start, end]) => end - start > heightPx / 2 && (start < box.left - 2 * reach || end > box.right + 2 * reach),
+    ([start, end]) => end - start > heightPx / 2 && (start < box.left - widest || end > box.right + widest),
   );
   if (isBroken && ends !== 'outer-arrows') return 0;
 
@@ -70,6 +77,18 @@ function weigh(stretch: LinedStretch, number: PrintedNumber): number {
   return nearness * (isBracket ? BRACKET_WEIGHT : END_WEIGHTS.plain * (isCentred ? 1 : 0.5));
 }
 
+/** The far ends of the lines that turn off a dimension line's tails, to lead to its number. */
+function shoulderTips({ from, to, extent, level, thicknessPx }: LinedStretch, crossLines: Line[]): Box[] {
+  const meets = (a: number, b: number): boolean => Math.abs(a - b) <= thicknessPx + 2;
+  const tails = extent.filter((end) => end < from - 4 * thicknessPx || end > to + 4 * thicknessPx);
+  return crossLines
+    .filter(
+      (line) =>
+        tails.some((tail) => meets(levelAt(line, level), tail)) && meets(line.from, level) !== meets(line.to, level),
+    )
+    .map((line) => boxAround([{ x: levelAt(line, level), y: meets(line.from, level) ? line.to : line.from }]));
+}
+
 /** A number that stands midway between two extension lines, with no dimension line. */
 function gapAround(axis: Axis, number: PrintedNumber, crossLines: Line[]): Stretch | undefined {
   const box = boxAlong(axis, number);
@@ -87,16 +106,33 @@ function gapAround(axis: Axis, number: PrintedNumber, crossLines: Line[]): Stret
 /** Pairs each number with the stretches that it might measure. `ink` has had its text erased. */
 export function findSpans(ink: Mask, numbers: PrintedNumber[]): Dimensioning {
   const textPx = median(numbers.map(({ word }) => word.heightPx));
-  const views = { x: ink, y: transpose(ink) };
+  const filled = fillHoles(ink, ({ area, box }) => area < HOLLOW_ARROW * textPx ** 2 && area < 0.7 * boxArea(box) + 10);
+  const views = { x: filled, y: transpose(filled) };
   const lines = { x: findLines(views.x), y: findLines(views.y) };
-  const stretches = AXES.flatMap((axis) => findStretches(axis, views[axis], lines[axis], textPx));
+  const stuck = numbers.filter(({ word }) => !word.isWhole);
+  const stretches = AXES.flatMap((axis) =>
+    findStretches(
+      axis,
+      views[axis],
+      lines[axis],
+      textPx,
+      stuck.map((number) => growBox(boxAlong(axis, number), -textPx / 6)),
+    ),
+  );
   const sizes = numbers.filter(({ kind }) => kind !== 'radius');
 
-  const pairs = sizes.flatMap((number) =>
-    stretches
-      .map((stretch) => ({ stretch, number, weight: weigh(stretch, number) }))
-      .filter(({ weight }) => weight > 0),
-  );
+  const pairs = stretches.flatMap((stretch) => {
+    const tips = isMarked(stretch) ? shoulderTips(stretch, lines[otherAxis(stretch.axis)]) : [];
+    const isLedTo = (number: PrintedNumber): boolean =>
+      tips.some((tip) => boxGap(tip, boxAlong(stretch.axis, number)) <= BEYOND * textPx);
+    return sizes
+      .map((number) => ({
+        stretch,
+        number,
+        weight: Math.max(weigh(stretch, number), isLedTo(number) ? SHOULDER_WEIGHT : 0),
+      }))
+      .filter(({ weight }) => weight > 0);
+  });
   const claimed = new Set<Stretch | PrintedNumber>();
   const spans = pairs
     .sort((a, b) => b.weight - a.weight)
@@ -109,7 +145,8 @@ export function findSpans(ink: Mask, numbers: PrintedNumber[]): Dimensioning {
 
   const dimensionLines = stretches.filter(isMarked);
   const loose = sizes.filter((number) => !claimed.has(number));
-  for (const stretch of dimensionLines.filter((line) => !claimed.has(line))) {
+  const unclaimed = dimensionLines.filter((line) => !claimed.has(line)).sort((a, b) => lengthOf(b) - lengthOf(a));
+  for (const stretch of unclaimed) {
     const bounds = { left: stretch.extent[0], right: stretch.extent[1], top: stretch.level, bottom: stretch.level };
     const distance = (number: PrintedNumber): number => boxGap(bounds, boxAlong(stretch.axis, number));
     const number = bestOf(loose, (one) => -distance(one));
@@ -123,5 +160,5 @@ export function findSpans(ink: Mask, numbers: PrintedNumber[]): Dimensioning {
   }
   const thinPx =
     median(spans.filter(({ isStrong }) => isStrong).map(({ thicknessPx }) => thicknessPx)) || USUAL_THIN_PX;
-  return { spans, dimensionLines, lines, textPx, thinPx };
+  return { spans, dimensionLines, unclaimed, lines, textPx, thinPx };
 }

@@ -17,7 +17,7 @@ export interface Stop {
 type Place = Pick<Stop, 'position' | 'slackPx' | 'isCrossed'>;
 
 /** In text heights: how far a crossing line must reach, and how far short of one an arrow may stop. */
-const CROSSING_REACH = 0.42;
+const CROSSING_REACH = 0.33;
 const SHORT_OF = 0.35;
 const LEAST_REACH_PX = 7;
 
@@ -57,22 +57,27 @@ function endOf(ink: Mask, line: Line, way: 1 | -1, leastReach: number, textPx: n
 
 export function findStops(ink: Mask, line: Line, textPx: number): Stop[] {
   const leastReach = line.thicknessPx / 2 + Math.max(LEAST_REACH_PX, CROSSING_REACH * textPx);
-  const crossed = crossings(line, leastReach);
+  const crossed = crossings(line, leastReach).map((place) => ({
+    ...place,
+    hasTick: hasTick(ink, line, place.position, place.slackPx, textPx),
+  }));
   const ends = ([-1, 1] as const)
     .filter(
       (way) =>
-        !crossed.some(({ position, slackPx }) => Math.abs(position - (way > 0 ? line.to : line.from)) <= slackPx + 3),
+        !crossed.some(
+          (stop) =>
+            Math.abs(stop.position - (way > 0 ? line.to : line.from)) <= (stop.hasTick ? textPx : stop.slackPx + 3),
+        ),
     )
-    .map((way) => endOf(ink, line, way, leastReach, textPx));
+    .map((way) => endOf(ink, line, way, leastReach, textPx))
+    .map((place) => ({ ...place, hasTick: hasTick(ink, line, place.position, 0, textPx) }));
 
-  const stops = [...crossed, ...ends].map((place): Stop => {
-    const arrowBefore = arrowLength(ink, line, Math.min(line.to, place.position - place.slackPx), -1, textPx);
-    const arrowAfter = arrowLength(ink, line, Math.max(line.from, place.position + place.slackPx), 1, textPx);
+  const stops = [...crossed, ...ends].map((stop): Stop => {
+    const arrow = (tip: number, way: 1 | -1): number => (stop.hasTick ? 0 : arrowLength(ink, line, tip, way, textPx));
     return {
-      ...place,
-      arrowBefore,
-      arrowAfter,
-      hasTick: arrowBefore + arrowAfter === 0 && hasTick(ink, line, place.position, textPx),
+      ...stop,
+      arrowBefore: arrow(Math.min(line.to, stop.position - stop.slackPx), -1),
+      arrowAfter: arrow(Math.max(line.from, stop.position + stop.slackPx), 1),
     };
   });
   // The base of a broad arrowhead passes for a crossing line.
@@ -82,5 +87,13 @@ export function findStops(ink: Mask, line: Line, textPx: number): Stop[] {
       const length = stop.position < position ? arrowBefore : arrowAfter;
       return length > 0 && Math.abs(stop.position - position) <= slackPx + length + 2;
     });
-  return stops.filter((stop) => !isInArrow(stop)).sort((a, b) => a.position - b.position);
+  // A blurred arrowhead is a diamond, and seems to point at its line's loose end as well.
+  const isBackOfArrow = (end: Stop): boolean =>
+    !end.isCrossed &&
+    stops.some((tip) => {
+      const [own, other] =
+        end.position < tip.position ? [end.arrowAfter, tip.arrowBefore] : [end.arrowBefore, tip.arrowAfter];
+      return tip.isCrossed && own > 0 && other > 0 && own + other > Math.abs(tip.position - end.position);
+    });
+  return stops.filter((stop) => !isInArrow(stop) && !isBackOfArrow(stop)).sort((a, b) => a.position - b.position);
 }

@@ -86,13 +86,18 @@ function stretchesOnTrack(axis: Axis, lines: Line[], stops: LineStop[]): LinedSt
 }
 
 /** Every stretch of the level lines that runs from one stop to another. */
-export function findStretches(axis: Axis, ink: Mask, lines: Line[], textPx: number): LinedStretch[] {
+export function findStretches(axis: Axis, ink: Mask, lines: Line[], textPx: number, stuckText: Box[]): LinedStretch[] {
+  const isLettering = ({ position, line }: LineStop): boolean =>
+    stuckText.some(
+      ({ left, top, right, bottom }) =>
+        position > left && position < right && levelAt(line, position) > top && levelAt(line, position) < bottom,
+    );
   return cluster(lines.slice(0, MOST_LINES), areCollinear).flatMap((track) => {
     const stops = track.flatMap((line) => findStops(ink, line, textPx).map((stop) => ({ ...stop, line })));
     return stretchesOnTrack(
       axis,
       track.sort((a, b) => a.from - b.from),
-      stops.sort((a, b) => a.position - b.position || a.line.from - b.line.from),
+      stops.filter((stop) => !isLettering(stop)).sort((a, b) => a.position - b.position || a.line.from - b.line.from),
     );
   });
 }

@@ -10,6 +10,8 @@ const SHARPEST = 12;
 /** Its barbs stand at least this far clear of the line. */
 const LEAST_BARB_PX = 1.5;
 const SHORTEST_ARROW_PX = 5;
+/** A tick stands this far clear of the line that it crosses. Blur fills a corner by less. */
+const LEAST_TICK_PX = 2.7;
 const TICK_ANGLES = [45, 60, 120, 135].map((degrees) => (degrees * Math.PI) / 180);
 
 /**
@@ -26,17 +28,20 @@ export function arrowLength(ink: Mask, line: Line, tip: number, way: 1 | -1, tex
     const isInk = (offset: number): boolean => valueAt(ink, x, y + offset) > 0;
     const isMirrored = (half: number): boolean =>
       (isInk(half) && (isInk(-half) || isInk(1 - half))) || (isInk(-half) && isInk(half - 1));
-    let half = last + 2;
-    while (half > 0 && !isMirrored(half)) half -= 0.5;
+    const isCrossed = along >= 3 && line.reaches[Math.floor(x) - line.from] > 2 * last + 4;
+    let half = isCrossed ? last : last + 2;
+    while (!isCrossed && half > 0 && !isMirrored(half)) half -= 0.5;
     halfWidths.push((last = half));
     // The first columns may still be in the blurred corner of a crossing line.
-    if (half > peak || along < 3) [peak, peakAt] = [half, along];
+    const isInCorner = along < 3 || (along < 3 + 3 * shaft && peakAt === along - 1 && half < peak);
+    if (half > peak || isInCorner) [peak, peakAt] = [half, along];
     if (along > 2 * peakAt + SHORTEST_ARROW_PX + 6 * shaft) return 0;
     if (peak < shaft + LEAST_BARB_PX || half > (peak + shaft) / 2) continue;
 
     const length = peakAt + 2;
     const early = Math.min(...halfWidths.slice(0, Math.ceil(length / 3)));
-    const isWedge = early <= Math.min(peak - 1, 0.75 * peak) && halfWidths[Math.floor(0.6 * peakAt)] >= 0.45 * peak;
+    const isWedge =
+      early <= Math.min(peak - 1, 0.75 * peak) && halfWidths[Math.floor(0.75 * peakAt)] >= shaft + 0.3 * (peak - shaft);
     const isShaped = length >= Math.max(SHORTEST_ARROW_PX, BLUNTEST * peak) && length <= SHARPEST * peak;
     return isWedge && isShaped && peak >= 1.5 * shaft ? along + 1 : 0;
   }
@@ -44,7 +49,7 @@ export function arrowLength(ink: Mask, line: Line, tip: number, way: 1 | -1, tex
 }
 
 /** An oblique stroke or a dot, which stands in for an arrowhead. */
-export function hasTick(ink: Mask, line: Line, position: number, textPx: number): boolean {
+export function hasTick(ink: Mask, line: Line, position: number, slackPx: number, textPx: number): boolean {
   const y = levelAt(line, position);
   const reach = (angle: number): number => {
     const isInk = (along: number): boolean =>
@@ -58,7 +63,9 @@ export function hasTick(ink: Mask, line: Line, position: number, textPx: number)
   return TICK_ANGLES.some((angle) =>
     [reach(angle), reach(angle + Math.PI)].every(
       (length) =>
-        length * Math.abs(Math.cos(angle)) >= 0.75 * line.thicknessPx + 2.5 && length <= LONGEST_TICK * textPx,
+        length * Math.abs(Math.cos(angle)) >=
+          Math.max(Math.min(slackPx, line.thicknessPx), line.thicknessPx / 2) + LEAST_TICK_PX &&
+        length <= LONGEST_TICK * textPx,
     ),
   );
 }

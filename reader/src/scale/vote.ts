@@ -28,8 +28,9 @@ const TELLING = 40;
 const REPEAT_SHARE = 0.5;
 const UNSURE_SHARE = 0.8;
 const ALTERNATIVE_SHARE = 0.5;
-/** A photo taken 22 degrees off square is this much shorter along one axis. */
-const MOST_FORESHORTENING = 1.08;
+/** A photo taken 18 degrees off square is shorter along one axis by the first. The second, 30 degrees, needs a third number. */
+const USUAL_FORESHORTENING = 1.05;
+const MOST_FORESHORTENING = 1.16;
 /** Scales nearer than this are the same answer. */
 const SAME_SCALE = 1.04;
 /** Only the weightiest spans propose scales, which bounds the time on a crowded sheet. */
@@ -39,6 +40,7 @@ export function tolerancePx(span: Span): number {
   return Math.max(AGREES_PX, AGREES_SHARE * lengthOf(span), span.slackPx);
 }
 
+const isTelling = ({ span }: Match): boolean => lengthOf(span) >= TELLING * AGREES_PX;
 const valuesOf = ({ value, alternatives }: PrintedNumber): number[] => [value, ...alternatives];
 
 /** Each number votes once, on its best span that agrees. */
@@ -70,7 +72,7 @@ function leastSquares(matches: Match[]): number {
 function fitScale({ matches }: Vote, isPhoto: boolean): Scale {
   const along = (axis: Axis): number => {
     const own = matches.filter(({ span }) => span.axis === axis);
-    return leastSquares(isPhoto && own.some(({ span }) => lengthOf(span) >= TELLING * AGREES_PX) ? own : matches);
+    return leastSquares(isPhoto && own.some(isTelling) ? own : matches);
   };
   return { x: along('x'), y: along('y') };
 }
@@ -91,7 +93,11 @@ export function voteScale<S extends Span>(spans: S[], isPhoto: boolean): Vote<S>
         ratio(size, other.size) <= MOST_FORESHORTENING,
     );
     const level = countVotes(spans, { x: size, y: size });
-    const others = slanted.map((other) => countVotes(spans, { ...level.scale, [other.span.axis]: other.size }));
+    const others = slanted
+      .map((other) => countVotes(spans, { ...level.scale, [other.span.axis]: other.size }))
+      .filter(
+        ({ scale, matches }) => ratio(scale.x, scale.y) <= USUAL_FORESHORTENING || matches.filter(isTelling).length > 2,
+      );
     const rough = bestOf([level, ...others], (vote) => vote.score) ?? level;
     const refitted = countVotes(spans, fitScale(rough, isPhoto));
     return refitted.matches.length >= rough.matches.length ? refitted : rough;

@@ -1,10 +1,10 @@
-import type { Contours } from '@billetwise/core';
+import { type Contours, ringContains, ringsOf } from '@billetwise/core';
 import { findCircles } from '../fit/circles';
 import { findLevels, type Levels, nearestLevel } from '../fit/levels';
 import { recogniseShape, type Standard } from '../fit/standard';
 import type { Candidate } from '../outline/candidate';
-import { type Box, boxGap, longSide } from '../raster/box';
-import { AXES, type Axis, type Extent, extentOf, lengthOf, middleOf, otherAxis, type Span } from '../scale/span';
+import { boxCentre, boxGap, longSide } from '../raster/box';
+import { AXES, type Axis, type Extent, extentOf, lengthOf, middleOf, type Span } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
 import { type Vote, voteScale } from '../scale/vote';
 import type { PrintedNumber } from '../text/numbers';
@@ -33,6 +33,10 @@ export interface Appraisal extends Candidate {
   sidesReached: number[];
   /** How many run past its bounds. */
   overruns: number;
+  /** A number is written on its metal. */
+  holdsNumber: boolean;
+  /** Its stray line, over its long side. */
+  strayShare: number;
   score: number;
 }
 
@@ -47,7 +51,7 @@ const ANCHOR_WEIGHTS = [0.2, 0.55, 1];
 const CALLOUT_WEIGHT = 0.6;
 /** A fill says where the metal is. A bare outline leaves it to be inferred. */
 const STYLE_SCORES: Record<Candidate['style'], number> = { solid: 0.6, hatched: 0.5, tinted: 0.3, outlined: 0 };
-const SCORES = { side: 0.35, strong: 0.4, overrun: -0.8, standard: 0.35 };
+const SCORES = { side: 0.35, strong: 0.4, overrun: -0.8, stray: -0.8, standard: 0.35 };
 
 function calloutSpans(
   numbers: PrintedNumber[],
@@ -153,12 +157,30 @@ export function appraise(
     const [low, high] = boundsAlong(axis);
     return isStrong && (onOutline.from < low - withinPx || onOutline.to > high + withinPx);
   }).length;
+  const holdsNumber = numbers.some(
+    ({ word }) => ringsOf(contours).filter((ring) => ringContains(ring, boxCentre(word.box))).length === 1,
+  );
+  const strayShare = Math.min(1, (candidate.strayPx ?? 0) / longSide(box));
   const score =
+    SCORES.stray * strayShare +
     (votes[0]?.score ?? 0) +
     STYLE_SCORES[style] +
     SCORES.side * (sidesReached[0] + sidesReached[1]) +
     SCORES.strong * plain.length +
     SCORES.overrun * overruns +
     (standard ? SCORES.standard : 0);
-  return { ...candidate, standard, circles, levels, spans, votes, own, sidesReached, overruns, score };
+  return {
+    ...candidate,
+    standard,
+    circles,
+    levels,
+    spans,
+    votes,
+    own,
+    sidesReached,
+    overruns,
+    holdsNumber,
+    strayShare,
+    score,
+  };
 }

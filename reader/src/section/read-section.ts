@@ -4,15 +4,13 @@ import { findCandidates } from '../outline/candidates';
 import { loadImage } from '../page/load';
 import { type Page, preparePage } from '../page/page';
 import { bestOf } from '../raster/statistics';
-import { findSpans } from '../scale/spans';
-import { eraseText } from '../text/erase';
+import { readDimensions } from '../scale/read-dimensions';
 import { findPrintedFigures } from '../text/notes';
-import { findNumbers, type PrintedNumber } from '../text/numbers';
-import { readText } from '../text/read-text';
+import type { PrintedNumber } from '../text/numbers';
 import { findUnit } from '../text/units';
 import type { Word } from '../text/word';
 import { appraise, type Appraisal } from './appraise';
-import { isFixedByNumbers, whyWithheld } from './guards';
+import { whyWithheld } from './guards';
 import { hasChartAxis, shapeConfidence } from './refuse';
 import { placeSection } from './result';
 import { settleSizes } from './settle';
@@ -31,14 +29,14 @@ function measure(best: Appraisal, page: Page, words: Word[], numbers: PrintedNum
   );
   const [scaled, doubted] = [0, DOUBT].map((doubt) => sizeSection(best, sizes, settled.scale, numbers, doubt));
   const scaleWithheld =
-    whyWithheld(best, settled, isFixedByNumbers(scaled, doubted), page.isPhoto) ??
+    whyWithheld(best, settled, [scaled, doubted], page.isPhoto) ??
     (isKnown ? undefined : 'The drawing does not say whether its sizes are millimetres or inches.');
 
   const sized = scaleWithheld ? { ...sizeSection(best, [], { x: 1, y: 1 }, []), fitted: undefined } : scaled;
   return {
     unit: scaleWithheld ? 'px' : 'mm',
     ...placeSection({ sized, factor: scaleWithheld ? 1 : mmPerUnit, sizes, mmPerUnit }, best.box, page),
-    confidence: shapeConfidence(best, !scaleWithheld, words),
+    confidence: shapeConfidence(best, !scaleWithheld, words, numbers),
     image: page.image,
     printedUnit: isKnown ? unit : undefined,
     scaleWithheld,
@@ -51,13 +49,11 @@ export async function readSection(file: Buffer): Promise<Outcome<DrawingResult>>
   const page = await preparePage(await loadImage(file));
   if (!page) return rejected('The image is not a drawing on paper.');
 
-  const words = await readText(page);
-  const numbers = findNumbers(words);
-  if (numbers.length === 0) return rejected('No sizes were found.');
+  const read = await readDimensions(page);
+  if (!read) return rejected('No sizes were found.');
+  const { words, numbers, linework, dimensioning } = read;
   if (hasChartAxis(numbers)) return rejected('The image is a chart.');
 
-  const linework = eraseText(page, words);
-  const dimensioning = findSpans(linework.ink, numbers);
   const appraisals = findCandidates(linework, dimensioning, numbers).map((candidate) =>
     appraise(candidate, dimensioning, numbers, page.isPhoto),
   );

@@ -20,6 +20,7 @@ export interface Settled {
 /** A sketch is out by up to this, and more on a thin wall. A number that is further out was misread. */
 const MOST_OFF_SCALE = 1.7;
 const MOST_OFF_SCALE_WALL = 2.6;
+const SAME_CIRCLE = 1.08;
 
 /** How many times too long or too short a span is drawn. */
 export function misfit({ number, onOutline }: Anchored, scale: Scale): number {
@@ -36,17 +37,28 @@ export function settleSizes({ votes: [vote], spans }: Appraisal): Settled | unde
       span.isStrong ||
       !spans.some(
         (other) =>
-          other.number === span.number && isOwn(other) && isMarked(other) && misfit(other, scale) <= MOST_OFF_SCALE,
+          other.number === span.number &&
+          Math.abs(other.level - span.level) > other.thicknessPx &&
+          isOwn(other) &&
+          isMarked(other) &&
+          misfit(other, scale) <= MOST_OFF_SCALE,
       ),
   );
   const left = [...new Set(spans.map(({ number }) => number))].filter(
     (number) => !matches.some(({ span }) => span.number === number),
   );
+  // A radius is mostly a fillet's, and a circle that has its size needs no other.
+  const isOpenCallout = (span: Anchored): boolean =>
+    !!span.isCallout &&
+    span.number.kind !== 'radius' &&
+    !matches.some(
+      (match) => match.span.number.kind !== 'length' && ratio(lengthOf(match.span), lengthOf(span)) < SAME_CIRCLE,
+    );
   const dissenters = left.flatMap((number) => {
     const places = spans.filter(
       (span) =>
         span.number === number &&
-        (span.isCallout || isOwn(span) || (span.isStrong && span.anchors === 1 && isMarked(span))),
+        (isOpenCallout(span) || isOwn(span) || (span.isStrong && span.anchors === 1 && isMarked(span))),
     );
     return bestOf(places, (span) => Number(isOwn(span)) - misfit(span, scale)) ?? [];
   });

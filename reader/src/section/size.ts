@@ -1,6 +1,6 @@
-import { boundsOf, type Contours, type DrawingResult, mapContours, roundTo } from '@billetwise/core';
+import { boundsOf, type Contours, type DrawingResult, mapContours } from '@billetwise/core';
 import { type Ruler, solveGrid, type Tie } from '../fit/grid';
-import { tidyRing } from '../fit/levels';
+import { tidy } from '../fit/tidy';
 import { mapSizes, putBack, type Standard, standardContours } from '../fit/standard';
 import { boxAround } from '../raster/box';
 import { bestOf, ratio } from '../raster/statistics';
@@ -65,10 +65,10 @@ export function sizeSection(
   const { contours, levels, standard } = best;
   const anchored = sizes.filter(({ span }) => span.anchors === 2);
   const ruler = solveGrid(levels, anchored, tiesOf(best), scale, doubt);
-  const tidy = {
-    outline: tidyRing(contours.outline, levels),
-    holes: contours.holes.map((hole) => tidyRing(hole, levels)),
+
+  const traced = {
+    contours: mapContours(tidy(contours, levels), (point) => perAxis((axis) => ruler(axis, point[axis]))),
+    ruler,
   };
-  const traced = { contours: mapContours(tidy, (point) => perAxis((axis) => ruler(axis, point[axis]))), ruler };
   return (standard && fitStandard(standard, traced, scale, numbers)) ?? traced;
 }

@@ -44,7 +44,7 @@ const TALLEST_ONE = 1.15;
 const isDash = ({ box, area }: Component): boolean =>
   ratio(boxWidth(box), boxHeight(box)) > DASH_SLIMNESS || area < longSide(box);
 
-const isSlight = (piece: Component): boolean => isDash(piece) || piece.area < LEAST_COVER * boxArea(piece.box);
+export const isSlight = (piece: Component): boolean => isDash(piece) || piece.area < LEAST_COVER * boxArea(piece.box);
 
 function isMarkOf(mark: Box, row: Box): boolean {
   const height = boxHeight(row);
@@ -127,9 +127,9 @@ export function findGlyphRows({ width, height, components }: Labelled): GlyphRow
   const glyphs = pieces.filter(({ box }) => longSide(box) >= SMALLEST_GLYPH_PX);
   // Digits are taller than they are wide.
   const likelihood = (row: GlyphRow): number =>
-    row.glyphs.length +
+    row.glyphs.filter((glyph) => !isSlight(glyph)).length +
     row.glyphs.filter(({ box }) => boxHeight(box) > boxWidth(box) === Math.abs(row.angleDeg) < 45).length;
   return [...rowsAlong(0, glyphs, pieces), ...rowsAlong(-90, glyphs, pieces), ...slopingRows(glyphs, pieces)]
-    .filter((row) => !row.glyphs.every(isSlight))
+    .filter((row) => !row.glyphs.every(isDash))
     .sort((a, b) => likelihood(b) - likelihood(a));
 }

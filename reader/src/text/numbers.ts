@@ -71,6 +71,8 @@ function parse(reading: string): Pick<PrintedNumber, 'value' | 'kind' | 'unit' |
   return { value, digits, unit: unitOf(mark), kind: KINDS.find(([, sign]) => sign.test(bare))?.[0] ?? 'length' };
 }
 
+export const isSize = (text: string): boolean => parse(text) !== undefined;
+
 /** "1" and "3/8" are one size. The number in "0.539 kg/m" or "No. 4471" is none. */
 function sizesIn(phrase: Word[]): Word[] {
   const whole = joinWords(phrase);
@@ -88,7 +90,9 @@ export function findNumbers(words: Word[]): PrintedNumber[] {
       const [own, rival] = [word.text, word.rival ?? ''].map(parse);
       const size = own ?? (/[°[\]]|[a-z]{3}/i.test(word.text) ? undefined : rival);
       if (!size) return [];
-      const isSure = size === own && word.isWhole && word.confidence >= SURE;
+      // Two readings that agree vouch for each other. A point with nothing after it has lost its digits.
+      const isClear = rival ? rival.value === size.value : word.isWhole;
+      const isSure = size === own && isClear && word.confidence >= SURE && !/^\D*\d+[.,]$/.test(word.text);
       const others = [rival?.value ?? size.value];
       // A line through a number can hide its decimal point.
       if (!isSure && /^\d{2,}$/.test(size.digits)) others.push(size.value / 10, size.value / 100);

@@ -5,11 +5,14 @@ import { dilate } from '../raster/morphology';
 import { crop, darkerThan, type Grey, invert, levelAtShare, mapValues, WHITE } from '../raster/raster';
 import { median, ratio } from '../raster/statistics';
 import type { GlyphRow } from './glyph-rows';
-import { recognise } from './recognise';
+import { CERTAIN, digitsOf } from './judge-word';
+import { type Reading, recognise } from './recognise';
 import type { Word } from './word';
 
 /** Paper left around the glyphs, in their height, as in the lines that the recogniser was trained on. */
 const MARGIN = 0.22;
+/** Narrow lettering reads better widened. */
+const SECOND_STRETCH = 1.2;
 /** Keeps a glyph's soft edge. */
 const FRINGE_PX = 2;
 /** The two openings of an 8 are one above the other, within the lean of italics. Those of a Ø lean further. */
@@ -70,6 +73,18 @@ function withPoint(text: string, glyphs: Box[], marks: Box[]): string {
   return places.length === 1 ? `${text.slice(0, places[0])}.${text.slice(places[0])}` : text;
 }
 
+/** A doubtful number is read again, framed otherwise. Two readings that agree are surer than either. */
+async function readTwice(
+  read: (margin: number, stretch: number) => Promise<Reading>,
+): Promise<Reading & { rival?: string }> {
+  const first = await read(MARGIN, 1);
+  if (first.confidence >= CERTAIN || digitsOf(first) === '') return first;
+  const second = await read(MARGIN / 2, SECOND_STRETCH);
+  const [better, worse] = first.confidence > second.confidence ? [first, second] : [second, first];
+  if (digitsOf(first) !== digitsOf(second)) return { ...better, rival: worse.text };
+  return { ...better, confidence: 1 - (1 - better.confidence) * (1 - worse.confidence / 2) };
+}
+
 export async function readRow(grey: Grey, ink: Labelled, row: GlyphRow): Promise<Word> {
   const { angleDeg } = row;
   const glyphs = row.glyphs
@@ -87,15 +102,21 @@ export async function readRow(grey: Grey, ink: Labelled, row: GlyphRow): Promise
   const level = joinBoxes([...boxes, ...marks]);
   const { alone, box } = isolate(grey, ink, [...glyphs.map(({ piece }) => piece), ...row.marks]);
   const centre = turn(boxCentre(level), angleDeg);
-  const margin = 2 * MARGIN * boxHeight(level);
-  const { text, confidence } = await recognise(alone, {
-    centre: { x: centre.x - box.left, y: centre.y - box.top },
-    lengthPx: boxWidth(level) + 2 * margin,
-    heightPx: boxHeight(level) + margin,
-    angleDeg,
-  });
+  const read = (margin: number, stretch: number): Promise<Reading> =>
+    recognise(
+      alone,
+      {
+        centre: { x: centre.x - box.left, y: centre.y - box.top },
+        lengthPx: boxWidth(level) + 4 * margin * boxHeight(level),
+        heightPx: (1 + 2 * margin) * boxHeight(level),
+        angleDeg,
+      },
+      stretch,
+    );
+  const { text, confidence, rival } = await readTwice(read);
   return {
     text: (isDiameter ? 'Ø' : '') + withPoint(text, boxes, marks),
+    rival,
     confidence,
     box: joinBoxes([...row.glyphs, ...row.marks].map((piece) => piece.box)),
     angleDeg,

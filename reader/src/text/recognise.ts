@@ -34,20 +34,20 @@ export function stripOf(box: Box, angleDeg: number): Strip {
   return { centre: boxCentre(box), lengthPx, heightPx, angleDeg };
 }
 
-function cutOut(grey: Grey, { centre, lengthPx, heightPx, angleDeg }: Strip): Promise<Grey> {
+function cutOut(grey: Grey, { centre, lengthPx, heightPx, angleDeg }: Strip, stretch: number): Promise<Grey> {
   const cos = Math.cos((angleDeg * Math.PI) / 180);
   const sin = Math.sin((angleDeg * Math.PI) / 180);
   const level = warp(grey, Math.ceil(lengthPx), Math.ceil(heightPx), (x, y) => ({
     x: centre.x + (x - lengthPx / 2) * cos - (y - heightPx / 2) * sin,
     y: centre.y + (x - lengthPx / 2) * sin + (y - heightPx / 2) * cos,
   }));
-  const width = Math.ceil((INPUT_HEIGHT_PX * lengthPx) / heightPx / WIDTH_MULTIPLE) * WIDTH_MULTIPLE;
+  const width = Math.ceil((INPUT_HEIGHT_PX * lengthPx * stretch) / heightPx / WIDTH_MULTIPLE) * WIDTH_MULTIPLE;
   return resize(level, Math.min(WIDEST_INPUT_PX, width), INPUT_HEIGHT_PX);
 }
 
-export async function recognise(grey: Grey, strip: Strip): Promise<Reading> {
+export async function recognise(grey: Grey, strip: Strip, stretch = 1): Promise<Reading> {
   const { recogniser, alphabet } = await ocrModels();
-  const scores = await runModel(recogniser, await cutOut(grey, strip));
+  const scores = await runModel(recogniser, await cutOut(grey, strip, stretch));
   expectedClasses ??= [...alphabet.keys()].filter((index) => EXPECTED.test(alphabet[index]));
 
   const read: { character: string; score: number }[] = [];
