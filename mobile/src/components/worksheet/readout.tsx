@@ -39,7 +39,7 @@ export function Readout({ ids, awaiting }: { ids: readonly string[]; awaiting?: 
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-2"
+      contentContainerClassName="px-2"
     >
       {shown.map((id, place) => (
         <Reading key={id} id={id} first={place === 0} />
