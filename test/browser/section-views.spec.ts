@@ -28,7 +28,10 @@ test('the 3D bar turns with its labels, draws only on a change and frees what it
     await expect.poll(async () => (await gl()).draws).toBeGreaterThan(before.draws);
   };
   await signIn(page);
+  const threeIsLoaded = () => page.evaluate(() => '__THREE__' in window);
+  expect(await threeIsLoaded()).toBe(false);
   await redrawnBy(() => openTool(page, 'Calculator'));
+  expect(await threeIsLoaded()).toBe(true);
   const { buffers } = await gl();
 
   const label = page.getByTestId('dimension-diameter');

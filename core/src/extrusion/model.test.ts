@@ -38,6 +38,20 @@ test('a typed outline is saved in mm, and reopens with the same results', () => 
   expect(valuesFor(reopenInputs(model, saved.inputs).inputs)).toEqual(valuesFor(inputs));
 });
 
+test('an L is saved without the bore or the outline of the shapes tried before it', () => {
+  const typed = { legA: '50', legB: '50', thickness: '5', wall: '2', points: '0, 0\n1, 0\n0, 1' };
+  const { inputs } = toSavedForm(
+    model,
+    calculatorWith(typed, { shape: 'L', hollow: true, outline: rectangleRing(2, 1) }),
+  );
+  expect([inputs.hollow, inputs.wall, inputs.outline, inputs.rawEntries.points]).toEqual([
+    false,
+    undefined,
+    undefined,
+    undefined,
+  ]);
+});
+
 test('switching to inch adds lb/ft and moves no other result', () => {
   const inputs = calculatorWith(
     { acrossFlats: '17', billetDiameter: '150', billetLength: '400', barLength: '3000' },

@@ -1,5 +1,5 @@
 import { formatCount, formatPlain, formatSize } from '../numbers';
-import { SECTION_SIZE_FIELDS, SHAPES } from '../sections';
+import { POINTS_FIELD, SECTION_SIZE_FIELDS, SHAPES } from '../sections';
 import { figureText, type Fact, type Summary, type ToolModel } from '../tools';
 import { evaluateCalculator, type CalculatorOutcome } from './evaluate';
 import {
@@ -42,6 +42,15 @@ function summarise(inputs: CalculatorInputs, outcome: CalculatorOutcome): Summar
   };
 }
 
+/** The section in mm. What is left over from another shape, such as a long outline, is not saved with it. */
+function derived({ shape, rawEntries }: CalculatorInputs, { section }: CalculatorOutcome): Record<string, unknown> {
+  if (!section) return {};
+  const { dims, bore, picture } = section;
+  const sizes = { hollow: bore !== undefined, dims: { ...dims, inner: bore?.innerMm }, wall: bore?.wallMm };
+  if (SHAPES[shape].drawn) return { ...sizes, ...picture.contours };
+  return { ...sizes, outline: undefined, holes: undefined, rawEntries: { ...rawEntries, [POINTS_FIELD]: undefined } };
+}
+
 export const calculatorModel: ToolModel<CalculatorInputs, CalculatorOutcome> = {
   type: 'section',
   formatVersion: 1,
@@ -50,10 +59,6 @@ export const calculatorModel: ToolModel<CalculatorInputs, CalculatorOutcome> = {
   blank: blankCalculatorInputs,
   evaluate: evaluateCalculator,
   summarise,
-  derived: ({ shape }, { section }) => ({
-    dims: section?.bore ? { ...section.dims, inner: section.bore.innerMm } : (section?.dims ?? {}),
-    wall: section?.bore?.wallMm,
-    ...(SHAPES[shape].drawn ? section?.picture.contours : undefined),
-  }),
+  derived,
   material: ({ material }) => material,
 };

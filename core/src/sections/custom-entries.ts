@@ -1,6 +1,6 @@
 import { mapContours, type Contours, type Ring } from '../geometry';
 import { roundTo, setEntry } from '../numbers';
-import { formatPointList, parsePointList } from './point-list';
+import { formatPointList, LONGEST_LIST, parsePointList } from './point-list';
 import { rememberRecent } from './remember';
 import type { SectionEntries } from './section-entries';
 
@@ -35,7 +35,9 @@ export function pointListText(entries: SectionEntries): string {
 }
 
 export function setPointList<T extends SectionEntries>(entries: T, text: string): T {
-  return { ...setEntry(entries, POINTS_FIELD, text), pointsUnit: entries.unit, outline: undefined, holes: undefined };
+  // A paste far past the limit is still refused after this cut, and no longer too large for a draft.
+  const kept = text.slice(0, 2 * LONGEST_LIST);
+  return { ...setEntry(entries, POINTS_FIELD, kept), pointsUnit: entries.unit, outline: undefined, holes: undefined };
 }
 
 /** Makes the section a custom one with these contours, in mm. */

@@ -4,7 +4,7 @@ import { readPointRows, type PointRow } from './point-rows';
 
 const LONGEST_LINE = 300;
 /** Room for the most points, each on a wordy line of a CAD listing, and still within what can be saved. */
-const LONGEST_LIST = 70 * MOST_OUTLINE_POINTS;
+export const LONGEST_LIST = 70 * MOST_OUTLINE_POINTS;
 
 type ListedPoint = Omit<PointRow, 'x' | 'y'> & { point: Point };
 

@@ -20,6 +20,10 @@ function byField<Name extends string, T>(
   return Object.fromEntries(rules.fields.map((field) => [field.name, make(field)])) as Record<Name, T>;
 }
 
+function formulaInWords<Name extends string>(rules: ShapeRules<Name>): string {
+  return rules.formula(byField(rules, ({ label }) => label[0].toLowerCase() + label.slice(1).replace(/ \(.*/, '')));
+}
+
 function formulaWithNumbers<Name extends string>(rules: ShapeRules<Name>, dims: Dims<Name>): string {
   const numbers = byField(rules, ({ name }) => formatPlain(dims[name]));
   return rules.formula(numbers, dims);
@@ -101,8 +105,7 @@ export function sizedSection<Name extends string>(sized: Sized<Name>): Section {
     picture: { name, contours: { outline, holes: hole ? [hole.ring] : [] }, marks: marksOf(sized, hole) },
     facts: () => factsOf(sized),
     areaWorking: () => [
-      rules.formula(byField(rules, ({ label }) => label[0].toLowerCase() + label.slice(1))) +
-        (hole ? ` − ${hole.words}` : ''),
+      `${formulaInWords(rules)}${hole ? ` − ${hole.words}` : ''}, with sizes in mm`,
       `= ${formulaWithNumbers(rules, dims)}${hole ? ` − ${hole.numbers()}` : ''}`,
       `= ${formatArea(areaMm2)} mm²`,
     ],

@@ -13,11 +13,23 @@ import { HollowControls } from '@/components/section/hollow-controls';
 import { ShapePicker } from '@/components/section/shape-picker';
 import { SizeFields } from '@/components/section/size-fields';
 import { Panel } from '@/components/ui/panel';
+import { Text } from '@/components/ui/text';
 import { ToolBody } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
 import { UnitSwitch } from '@/components/worksheet/unit-switch';
 import { useWide } from '@/hooks/use-wide';
 import { useWorksheet } from '@/hooks/use-worksheet';
+
+function LabelledUnit(): ReactNode {
+  return (
+    <>
+      <Text aria-hidden variant="label">
+        Unit
+      </Text>
+      <UnitSwitch />
+    </>
+  );
+}
 
 export default function CalculatorScreen(): ReactNode {
   const sheet = useWorksheet(calculatorModel);
@@ -30,7 +42,7 @@ export default function CalculatorScreen(): ReactNode {
             <ShapePicker />
             <Panel>
               <SizeFields autoFocus />
-              <HollowControls beside={<UnitSwitch />} />
+              <HollowControls beside={<LabelledUnit />} />
               <CustomOutline />
             </Panel>
             {!wide && <LiveViews />}

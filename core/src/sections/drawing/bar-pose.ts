@@ -1,7 +1,7 @@
 import { boundsOf, centreOfBounds, movePoint, rectangleRing, type Bounds, type Point, type Ring } from '../../geometry';
 import { clamp } from '../../numbers';
 import type { SectionPicture } from '../picture';
-import type { DrawingFrame, DrawnMark } from './drawing';
+import { DRAWING_FONT_SIZE, type DrawingFrame, type DrawnMark } from './drawing';
 import { fitPlane, planeAt } from './fit';
 import { drawMarks } from './marks';
 
@@ -47,6 +47,12 @@ export function turnBar({ yaw, pitch }: BarTurn, drag: Point): BarTurn {
   };
 }
 
+function withLabelInside(mark: DrawnMark, { width, height }: DrawingFrame): DrawnMark {
+  const { label } = mark;
+  const x = clamp(label.x, label.width / 2, width - label.width / 2);
+  return { ...mark, label: { ...label, x, y: clamp(label.y, DRAWING_FONT_SIZE, height - DRAWING_FONT_SIZE / 3) } };
+}
+
 /** Frames the bar at rest, and gives its pose at any turn. It keeps its place, and shrinks only to stay in the frame. */
 export function frameBar(
   { contours: { outline }, marks }: Pick<SectionPicture, 'contours' | 'marks'>,
@@ -79,11 +85,11 @@ export function frameBar(
 
   return (turn) => {
     const { minX, minY, maxX, maxY } = silhouetteAt(turn);
-    const scale = Math.min(
-      rest.scale,
-      ...[edges.left / minX, edges.right / maxX, edges.top / maxY, edges.bottom / minY].map(Math.abs),
-    );
+    const reaching = (edge: number, reachMm: number): number => (Math.abs(edge) - MARGIN) / Math.abs(reachMm);
+    const sideways = Math.min(reaching(edges.left, minX), reaching(edges.right, maxX));
+    const scale = Math.min(rest.scale, sideways, reaching(edges.top, maxY), reaching(edges.bottom, minY));
     const facing = Math.cos(turn.yaw) * Math.cos(turn.pitch);
+    const end = planeAt({ bounds, project: endSeenAt(turn, facing < 0 ? -1 : 1) }, scale, origin);
     const size = scale * sizeMm;
     return {
       turn,
@@ -93,7 +99,7 @@ export function frameBar(
         top: edges.top / size,
         bottom: edges.bottom / size,
       },
-      marks: drawMarks(marks, planeAt({ bounds, project: endSeenAt(turn, facing < 0 ? -1 : 1) }, scale, origin)),
+      marks: drawMarks(marks, end).map((mark) => withLabelInside(mark, frame)),
       marksOpacity: clamp(6 * (Math.abs(facing) - halfLengthMm / eyeDistanceMm), 0, 1),
     };
   };

@@ -29,7 +29,7 @@ export const bulb = sizedShape<Name>({
   areaMm2: (dims) =>
     circleArea(dims.bulbDiameter) + (dims.width - dims.bulbDiameter / 2) * dims.thickness - overlapMm2(dims),
   formula: ({ width, bulbDiameter, thickness }, dims) =>
-    `π/4 × ${bulbDiameter}² + (${width} − ${bulbDiameter} ÷ 2) × ${thickness} − ${dims ? formatPlain(overlapMm2(dims)) : 'their overlap'}`,
+    `π/4 × ${bulbDiameter}² + (${width} − ${bulbDiameter} ÷ 2) × ${thickness} − ${dims ? formatPlain(overlapMm2(dims)) : 'overlap'}`,
   outline: ({ width, bulbDiameter, thickness }) => {
     const end = width - bulbDiameter / 2;
     const joint = Math.asin(thickness / bulbDiameter);

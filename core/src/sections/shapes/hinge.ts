@@ -35,7 +35,7 @@ export const hinge = sizedShape<Name>({
   areaMm2: (dims) =>
     circleArea(dims.knuckleDiameter) + (dims.width - dims.knuckleDiameter / 2) * dims.thickness - overlapMm2(dims),
   formula: ({ width, knuckleDiameter, thickness }, dims) =>
-    `π/4 × ${knuckleDiameter}² + (${width} − ${knuckleDiameter} ÷ 2) × ${thickness} − ${dims ? formatPlain(overlapMm2(dims)) : 'their overlap'}`,
+    `π/4 × ${knuckleDiameter}² + (${width} − ${knuckleDiameter} ÷ 2) × ${thickness} − ${dims ? formatPlain(overlapMm2(dims)) : 'overlap'}`,
   outline: (dims) => {
     const radius = dims.knuckleDiameter / 2;
     const knuckle = arcPoints(ORIGIN, radius, jointRadians(dims) - Math.PI / 2, 1.5 * Math.PI);

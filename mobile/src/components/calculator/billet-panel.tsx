@@ -49,7 +49,7 @@ export function BilletPanel(): ReactNode {
         />
         <EntryField field="discard" label={LABELS.discard} unit="%" placeholder="0" selectTextOnFocus />
       </Columns>
-      <EntryField field="containerDiameter" label={LABELS.containerDiameter} placeholder="Same as the billet" />
+      <EntryField field="containerDiameter" label={LABELS.containerDiameter} placeholder="As billet" />
     </Panel>
   );
 }

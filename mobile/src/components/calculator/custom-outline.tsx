@@ -33,6 +33,7 @@ function PointList(): ReactNode {
       multiline
       label="Points"
       autoCapitalize="none"
+      keyboardType="numbers-and-punctuation"
       placeholder={'0, 0\n40, 0\n40, 10\n0, 25'}
       hint={`One x, y to a line, in ${unit}, or paste two columns from a spreadsheet. The word “hole” on a line starts a hole.`}
       value={text}

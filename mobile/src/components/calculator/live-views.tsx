@@ -1,8 +1,8 @@
 import { calculatorModel, SHAPES } from '@billetwise/core';
 import { useMemo, type ReactNode } from 'react';
 import { SectionViews } from '@/components/section/section-views';
+import { useAfterPaint } from '@/hooks/use-after-paint';
 import { useWorksheet } from '@/hooks/use-worksheet';
-import { useAfterPaint } from './use-after-paint';
 
 /** The section as typed. Until its sizes are there, a faint one shows which size is which. */
 export function LiveViews(): ReactNode {

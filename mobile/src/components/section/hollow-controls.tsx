@@ -42,7 +42,7 @@ export function HollowControls({ beside }: { beside?: ReactNode }): ReactNode {
             onChange={(checked) => sheet.update((inputs) => ({ ...inputs, hollow: checked }))}
           />
         )}
-        <View className="ml-auto">{beside}</View>
+        <View className="ml-auto flex-row items-center gap-2">{beside}</View>
       </View>
       {hollow && bores.length > 1 && (
         <View className="gap-1">

@@ -54,6 +54,11 @@ function DieView({ picture, frame, litField }: ViewProps & { frame: DrawingFrame
   return (
     <View accessible role="img" aria-label={`Die face with ${count} ${count === 1 ? 'cavity' : 'cavities'}`}>
       <DrawingView drawing={drawDieFace(contours, die, frame)} metal={metalColour(picture)} litField={litField} />
+      {!die.fits && (
+        <Text variant="label" tone="error" className="absolute left-2 top-2">
+          Does not fit
+        </Text>
+      )}
     </View>
   );
 }
