@@ -38,7 +38,7 @@ const [SECTIONS, PRODUCTION, ALLOYS, ACCOUNT] = TOOL_GROUPS;
 interface ToolEntry {
   title: string;
   icon: LucideIcon;
-  screen: () => Promise<{ default: ComponentType }>;
+  screen: () => Promise<ComponentType>;
   group?: (typeof TOOL_GROUPS)[number];
   /** The line on its Home tile. Without one it has no tile. */
   hint?: string;
@@ -58,11 +58,16 @@ const entry = (tool: ToolEntry): ToolEntry => tool;
 
 /** Home, the drawer, the quick bar, Saved and Share all read this list. */
 export const TOOLS = listOf({
-  Home: entry({ title: 'Home', icon: House, screen: () => import('@/screens/home'), inQuickBar: true }),
+  Home: entry({
+    title: 'Home',
+    icon: House,
+    screen: () => import('@/screens/home').then((home) => home.default),
+    inQuickBar: true,
+  }),
   Calculator: entry({
     title: 'Calculator',
     icon: Calculator,
-    screen: () => import('@/screens/calculator'),
+    screen: () => import('@/screens/after-home').then((all) => all.Calculator),
     group: SECTIONS,
     hint: 'kg/m and length per billet',
     inQuickBar: true,
@@ -71,7 +76,7 @@ export const TOOLS = listOf({
   ReadDrawing: entry({
     title: 'Read Drawing',
     icon: ScanLine,
-    screen: () => import('@/screens/read-drawing'),
+    screen: () => import('@/screens/after-home').then((all) => all.ReadDrawing),
     group: SECTIONS,
     hint: 'A section from a photo',
     model: drawingModel,
@@ -79,7 +84,7 @@ export const TOOLS = listOf({
   ComponentAnalyzer: entry({
     title: 'Component Analyzer',
     icon: Bolt,
-    screen: () => import('@/screens/component-analyzer'),
+    screen: () => import('@/screens/after-home').then((all) => all.ComponentAnalyzer),
     group: SECTIONS,
     hint: 'Bars to buy for a batch',
     model: componentModel,
@@ -87,7 +92,7 @@ export const TOOLS = listOf({
   Foundry: entry({
     title: 'Foundry',
     icon: Flame,
-    screen: () => import('@/screens/foundry'),
+    screen: () => import('@/screens/after-home').then((all) => all.Foundry),
     group: PRODUCTION,
     hint: 'Charge, losses and yield',
     model: foundryModel,
@@ -95,7 +100,7 @@ export const TOOLS = listOf({
   OrderPlan: entry({
     title: 'Order Plan',
     icon: ClipboardList,
-    screen: () => import('@/screens/order-plan'),
+    screen: () => import('@/screens/after-home').then((all) => all.OrderPlan),
     group: PRODUCTION,
     hint: 'Metal, heats and billets',
     model: orderModel,
@@ -103,14 +108,14 @@ export const TOOLS = listOf({
   AlloyLibrary: entry({
     title: 'Alloy Library',
     icon: LibraryBig,
-    screen: () => import('@/screens/alloy-library'),
+    screen: () => import('@/screens/after-home').then((all) => all.AlloyLibrary),
     group: ALLOYS,
-    hint: 'UNS, EN, BS, JIS and IS',
+    hint: 'Limits and equivalents',
   }),
   GradeFinder: entry({
     title: 'Grade Finder',
     icon: FlaskConical,
-    screen: () => import('@/screens/grade-finder'),
+    screen: () => import('@/screens/after-home').then((all) => all.GradeFinder),
     group: ALLOYS,
     hint: 'Pass or fail a reading',
     inQuickBar: true,
@@ -119,13 +124,13 @@ export const TOOLS = listOf({
   MyMaterials: entry({
     title: 'My Materials',
     icon: Layers,
-    screen: () => import('@/screens/my-materials'),
+    screen: () => import('@/screens/after-home').then((all) => all.MyMaterials),
     group: ACCOUNT,
   }),
   Saved: entry({
     title: 'Saved',
     icon: Bookmark,
-    screen: () => import('@/screens/saved'),
+    screen: () => import('@/screens/after-home').then((all) => all.Saved),
     group: ACCOUNT,
     hint: 'Your work, on any phone',
     inQuickBar: true,
@@ -133,7 +138,7 @@ export const TOOLS = listOf({
   ChargeMix: entry({
     title: 'Charge Mix',
     icon: Blend,
-    screen: () => import('@/screens/charge-mix'),
+    screen: () => import('@/screens/after-home').then((all) => all.ChargeMix),
     group: PRODUCTION,
     hint: 'The cheapest charge',
     flag: 'charge-mix',
@@ -142,13 +147,18 @@ export const TOOLS = listOf({
   Quote: entry({
     title: 'Quote',
     icon: ReceiptText,
-    screen: () => import('@/screens/quote'),
+    screen: () => import('@/screens/after-home').then((all) => all.Quote),
     group: PRODUCTION,
     hint: 'A price for the customer',
     flag: 'quote',
     model: quoteModel,
   }),
-  Settings: entry({ title: 'Settings', icon: Settings, screen: () => import('@/screens/settings'), group: ACCOUNT }),
+  Settings: entry({
+    title: 'Settings',
+    icon: Settings,
+    screen: () => import('@/screens/after-home').then((all) => all.Settings),
+    group: ACCOUNT,
+  }),
 });
 
 export type Tool = (typeof TOOLS)[number];

@@ -9,14 +9,14 @@ import { APP_NAME } from '@/lib/brand';
 export type LazyScreen<P> = ((props: P) => ReactNode) & { fetch(): Promise<void> };
 
 /** Unlike React.lazy, this can be fetched ahead of need, and tries again after the signal has dropped. */
-export function lazyScreen<P extends object>(load: () => Promise<{ default: ComponentType<P> }>): LazyScreen<P> {
+export function lazyScreen<P extends object>(load: () => Promise<ComponentType<P>>): LazyScreen<P> {
   const useCode = create<{ Screen?: ComponentType<P>; failed?: boolean }>(() => ({}));
 
   async function fetch(): Promise<void> {
     if (useCode.getState().Screen) return;
     useCode.setState({ failed: false });
     await load().then(
-      (code) => useCode.setState({ Screen: code.default }),
+      (Screen) => useCode.setState({ Screen }),
       (error: unknown) => {
         console.warn(error);
         useCode.setState({ failed: true });

@@ -11,9 +11,9 @@ import { lazyScreen } from './lazy-screen';
 const Stack = createNativeStackNavigator<Routes>();
 
 const TOOL_SCREENS = Object.fromEntries(TOOLS.map((tool) => [tool.id, lazyScreen(tool.screen)]));
-const GradeDetail = lazyScreen(() => import('@/screens/grade-detail'));
-const GradeCompare = lazyScreen(() => import('@/screens/grade-compare'));
-const MaterialForm = lazyScreen(() => import('@/screens/material-form'));
+const GradeDetail = lazyScreen(() => import('@/screens/after-home').then((all) => all.GradeDetail));
+const GradeCompare = lazyScreen(() => import('@/screens/after-home').then((all) => all.GradeCompare));
+const MaterialForm = lazyScreen(() => import('@/screens/after-home').then((all) => all.MaterialForm));
 
 function ToolScreen({ tool: { id, model }, lender }: { tool: Tool; lender?: string }): ReactNode {
   const drafts = useDrafts();
