@@ -63,6 +63,7 @@ test.each([
   ['0,0\n10,5,0,5\n0,10', /line 2 has 4 values/],
   ['0; 0\n1,250; 0\n0; 10', /could be 1.25 or 1250.*line 2/],
   ['x (inch), y (inch)\n0, 0\n1, 0\n0, 1', /line 1 says inch/],
+  [`${OUTER}\nhole\nx,y\n${INNER}`, /“x” on line 6/],
   ['A section for die twelve', /no line holds a point/],
   [`${OUTER}\n\n5,15\n15,15\n15,5\n5,5`, /line 6 could start a hole/],
   ['0,0\n10,10\n10,0\n0,10', /^Invalid outline: the outline crosses itself at \(5, 5\)$/],

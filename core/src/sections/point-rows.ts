@@ -80,6 +80,10 @@ function guessedColumns(lines: Line[]): Columns {
   return { x: 0, y: 1, most: 2 };
 }
 
+function isPoint({ cells }: Line): boolean {
+  return cells.length >= 2 && cells.every((cell) => /^[-+]?[.,]?\d/.test(cell));
+}
+
 function isLabel({ text }: Line): boolean {
   return HOLE.test(text) || OUTLINE.test(text);
 }
@@ -93,7 +97,9 @@ function isTitle({ text, cells }: Line): boolean {
 /** Finds the x and the y of each line in typed or pasted text, or gives the cause why it cannot. */
 export function readPointRows(typed: string[], unit: Unit): PointRow[] | string {
   const all = typed.map(lineOf);
-  const header = all.find((line) => /y/i.test(line.text) && headerColumns(line));
+  // All that stands above a header is passed over, so one counts only ahead of the first point.
+  const first = all.find((line) => isPoint(line) || headerColumns(line));
+  const header = first && isPoint(first) ? undefined : first;
   const other = otherUnit(unit);
   if (header && HEADER_UNITS[other].test(header.text))
     return `line ${header.number} says ${other}; switch the unit, then paste the list again`;
