@@ -123,7 +123,9 @@ test('a grade is copied, edited, picked, matched and deleted', async ({ page }) 
   await fill(page, { 'Search grades': 'cuzn39pb3' });
   await button(page, /^CW614N/).click();
   await button(page, 'Copy to My Materials').click();
-  await fill(page, { Name: 'House', 'Pb max': '2' });
+  await button(page, 'Add element').click();
+  await button(sheet(page), 'Mn Manganese').click();
+  await fill(page, { Name: 'House', 'Mn max': '0.1', 'Pb max': '2' });
   await button(page, 'Save').click();
   await expect(page.getByRole('group', { name: 'Pb' })).toContainText('The minimum 2.5 is above the maximum 2');
   await button(page, 'Back').click();
@@ -144,8 +146,10 @@ test('a grade is copied, edited, picked, matched and deleted', async ({ page }) 
   await openTool(page, 'My Materials');
   await button(page, /^House/).click();
   await fill(page, { Density: '9' });
-  await button(page, 'Back').click();
+  await button(page.getByRole('navigation', { name: 'Quick bar' }), 'Home').click();
   await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+  await openTool(page, 'My Materials');
   await button(page, /^House.*8\.47/).click();
   await fill(page, { Density: '8.4' });
   await button(page, 'Save').click();

@@ -52,13 +52,9 @@ export function isMet({ verdict }: Pick<GradeCheck, 'verdict'>): boolean {
 }
 
 /** A limit that the app worked out counts only when it was checked. */
-export function countLimits({ limits }: GradeCheck<Chemistry>): { checked: number; total: number } {
-  const counted = limits.filter(({ limit, found }) => found || !limit.implied);
-  return { checked: counted.filter(({ found }) => found).length, total: counted.length };
-}
-
-export function coverageText(check: GradeCheck<Chemistry>): string {
-  const { checked, total } = countLimits(check);
+export function coverageText({ limits }: GradeCheck<Chemistry>): string {
+  const checked = limits.filter(({ found }) => found).length;
+  const total = limits.filter(({ limit, found }) => found || !limit.implied).length;
   return `${checked} of ${total} ${total === 1 ? 'limit' : 'limits'} checked`;
 }
 

@@ -31,7 +31,7 @@ function evaluate(inputs: FinderInputs): FinderOutcome {
 }
 
 /** "CW614N: met", "C36000: not met" for a target, or "No grade met". */
-export function finderHeadline({ findings, target }: FinderInputs): string {
+function finderHeadline({ findings, target }: FinderInputs): string {
   const first = findings?.lines[0];
   if (!first || (!target && findings.metCount === 0)) return 'No grade met';
   return `${first.designation}: ${VERDICT_WORDS[first.verdict].toLowerCase()}`;

@@ -4,7 +4,7 @@ import type { Measurement } from './reading';
 export type ParsedMeasurement = Exclude<Parsed, { status: 'ok' }> | { status: 'ok'; value: Measurement };
 export type ContentUnit = '%' | 'ppm';
 
-export const LONGEST_MEASUREMENT = 60;
+const LONGEST_MEASUREMENT = 60;
 const PPM_PER_PERCENT = 10_000;
 
 const PPM = /ppm|mg ?\/ ?kg|[uµμ]g ?\/ ?g/i;

@@ -6,3 +6,4 @@ export * from './limits';
 export * from './material-form';
 export * from './properties';
 export * from './search';
+export { symbolSchema, type CompositionRow } from './limit-schema';

@@ -1,6 +1,6 @@
 import { clamp, formatPlain, roundTo, sum } from '../numbers';
 import type { Chemistry } from './alloy';
-import type { CompositionRow } from './grade-schema';
+import type { CompositionRow } from './limit-schema';
 
 /** A least and a most, in percent by weight, on the sum of some elements. Every limit of a grade has this form. */
 export interface GradeLimit {

@@ -2,13 +2,13 @@ import { searchAlloys, type Alloy, type AlloyFilter } from '@billetwise/core';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, startTransition, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AlloyList } from '@/components/grades/alloy-list';
-import { AlloyRow } from '@/components/grades/alloy-row';
+import { alloyKey, AlloyRow } from '@/components/grades/alloy-row';
 import { LibraryFilters } from '@/components/grades/library-filters';
 import { TableNotice } from '@/components/grades/table-notice';
 import { Page } from '@/components/patterns/page';
 import { Placeholder } from '@/components/patterns/placeholder';
 import { SearchBox } from '@/components/patterns/search-box';
+import { SearchedList } from '@/components/patterns/searched-list';
 import { Button } from '@/components/ui/button';
 import { push } from '@/lib/navigation';
 import { countOf } from '@/lib/store';
@@ -65,7 +65,14 @@ export default function AlloyLibraryScreen(): ReactNode {
       <View className="w-full max-w-[800px] flex-1 self-center">
         <LibrarySearch onSearch={setQuery} />
         <View role="region" aria-label="Grades" className="flex-1">
-          <AlloyList alloys={found} query={query} renderItem={renderItem} header={filters} empty={NO_MATCH} />
+          <SearchedList
+            keyExtractor={alloyKey}
+            data={found}
+            query={query}
+            renderItem={renderItem}
+            ListHeaderComponent={filters}
+            ListEmptyComponent={NO_MATCH}
+          />
         </View>
       </View>
     </Page>

@@ -5,12 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AlloyList } from '@/components/grades/alloy-list';
-import { AlloyRow } from '@/components/grades/alloy-row';
+import { alloyKey, AlloyRow } from '@/components/grades/alloy-row';
 import { DeleteMaterial } from '@/components/materials/delete-material';
 import { Page } from '@/components/patterns/page';
 import { Placeholder } from '@/components/patterns/placeholder';
 import { SearchBox } from '@/components/patterns/search-box';
+import { SearchedList } from '@/components/patterns/searched-list';
 import { SyncTag } from '@/components/sync/sync-tag';
 import { Button } from '@/components/ui/button';
 import { push } from '@/lib/navigation';
@@ -64,7 +64,13 @@ export default function MyMaterialsScreen(): ReactNode {
           <View className="border-b border-hairline px-4 py-3">
             <SearchBox label="Search my materials" value={query} onChangeText={setQuery} />
           </View>
-          <AlloyList alloys={searchAlloys(mine, query)} query={query} renderItem={renderItem} empty={NO_MATCH} />
+          <SearchedList
+            keyExtractor={alloyKey}
+            data={searchAlloys(mine, query)}
+            query={query}
+            renderItem={renderItem}
+            ListEmptyComponent={NO_MATCH}
+          />
         </View>
       ) : (
         <NoMaterials />
