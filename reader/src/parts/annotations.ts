@@ -1,4 +1,5 @@
 import type { Page } from '../page/page';
+import type { Span } from '../scale/span';
 import { type Dimensioning, findSpans } from '../scale/spans';
 import { eraseText } from '../text/erase';
 import { findNumbers, type PrintedNumber } from '../text/numbers';
@@ -9,6 +10,8 @@ import type { Word } from '../text/word';
 export interface Annotations extends Dimensioning {
   words: Word[];
   numbers: PrintedNumber[];
+  /** The spans that are plainly their number's own. */
+  strong: Span[];
   /** The page without its lettering. */
   bare: Page;
 }
@@ -19,5 +22,6 @@ export async function readAnnotations(page: Page): Promise<Annotations | undefin
   const numbers = findNumbers(words);
   if (numbers.length === 0) return undefined;
   const bare = eraseText(page, words);
-  return { ...findSpans(bare.ink, numbers), words, numbers, bare };
+  const dimensioning = findSpans(bare.ink, numbers);
+  return { ...dimensioning, strong: dimensioning.spans.filter(({ isStrong }) => isStrong), words, numbers, bare };
 }

@@ -32,15 +32,18 @@ function areSame(a: Envelope, b: Envelope): boolean {
 
 /** The one envelope that the views and the numbers support. */
 export function chooseAnswer(views: View[], annotations: Annotations): Answer | undefined {
-  const answers = findLayouts(views).flatMap((layout): Answer[] => {
-    const measured = measure(layout, annotations);
-    const envelope = measured && findEnvelope(measured, annotations, views);
-    return envelope && !OBJECTIONS.some((objects) => objects(measured, annotations, views, envelope))
-      ? [{ measured, envelope, isProven: isProven(measured) }]
-      : [];
-  });
+  const answers = findLayouts(views)
+    .flatMap((layout) => measure(layout, annotations))
+    .flatMap((measured): Answer[] => {
+      const envelope = (isProven(measured) || isLikely(measured)) && findEnvelope(measured, annotations, views);
+      if (!envelope) return [];
+      const claim = { ...annotations, ...measured, envelope, allViews: views };
+      return OBJECTIONS.some((holdsAgainst) => holdsAgainst(claim))
+        ? []
+        : [{ measured, envelope, isProven: isProven(measured) }];
+    });
   const proven = answers.filter((answer) => answer.isProven);
-  const field = proven.length > 0 ? proven : answers.filter(({ measured }) => isLikely(measured, views));
+  const field = proven.length > 0 ? proven : answers;
   const best = bestOf(field, merit);
   return best && field.every((other) => areSame(other.envelope, best.envelope) || merit(other) < RIVAL * merit(best))
     ? best

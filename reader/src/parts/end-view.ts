@@ -1,8 +1,8 @@
-import { distanceBetween, enclosingCircle, type Point, type Ring } from '@billetwise/core';
+import { distanceBetween, enclosingCircle, movePoint, type Point, type Ring } from '@billetwise/core';
 import { profileAlong } from '../photos/profile';
-import { boxAround } from '../raster/box';
+import { type Box, boxAround } from '../raster/box';
 import { bestOf, median } from '../raster/statistics';
-import type { Axis } from '../scale/span';
+import { type Axis, perAxis } from '../scale/span';
 
 export const CORNERS_PER_FLAT = 2 / Math.sqrt(3);
 
@@ -22,8 +22,8 @@ export interface EndView {
   stockShape: 'round' | 'hex';
   /** The diameter, or across flats. */
   sizePx: number;
-  /** How wide a view from the side shows it. */
-  widthPx: Record<Axis, number>;
+  /** Without whatever is drawn onto it. */
+  box: Box;
 }
 
 /** The outline's greatest distance from a centre, in each direction. */
@@ -52,7 +52,8 @@ function asWholeShape(outline: Ring): EndView | undefined {
   const { flatsAlong, sizePx, share } = bestOf(fits, (fit) => fit.share)!;
   if (share < LEAST_FIT) return undefined;
   const along = (axis: Axis): number => (flatsAlong && flatsAlong !== axis ? CORNERS_PER_FLAT * sizePx : sizePx);
-  return { stockShape: flatsAlong ? 'hex' : 'round', sizePx, widthPx: { x: along('x'), y: along('y') } };
+  const corners = [-0.5, 0.5].map((half) => movePoint(centre, perAxis(along), half));
+  return { stockShape: flatsAlong ? 'hex' : 'round', sizePx, box: boxAround(corners) };
 }
 
 function asCutCircle(outline: Ring): EndView | undefined {
@@ -61,8 +62,7 @@ function asCutCircle(outline: Ring): EndView | undefined {
   const rim = [...radii.keys()].filter((sector) => radius - radii[sector] <= Math.max(ON_PX, (ON_SHARE / 2) * radius));
   const pitchDeg = SECTOR_DEG * Math.max(...rim.map((sector, i) => (rim[i + 1] ?? rim[0] + SECTORS) - sector));
   if (rim.length < LEAST_RIM * SECTORS && pitchDeg > MOST_PITCH_DEG) return undefined;
-  const { left, top, right, bottom } = boxAround(outline);
-  return { stockShape: 'round', sizePx: 2 * radius, widthPx: { x: right - left, y: bottom - top } };
+  return { stockShape: 'round', sizePx: 2 * radius, box: boxAround(outline) };
 }
 
 /** Undefined for a view that is neither round nor hex. */

@@ -1,68 +1,78 @@
 import { boxAround, boxGap } from '../raster/box';
-import { bestOf } from '../raster/statistics';
-import { endPoints, isMarked, lengthOf } from '../scale/span';
+import { bestOf, ratio } from '../raster/statistics';
+import { endPoints, extentOf, isMarked, lengthOf, type Span } from '../scale/span';
+import type { PrintedNumber } from '../text/numbers';
 import type { Annotations } from './annotations';
-import { isRound, REACH } from './clues';
+import { isRound, REACH, spansOver } from './clues';
 import { CORNERS_PER_FLAT } from './end-view';
 import type { Measured } from './measure';
 import type { Envelope } from './stock';
-import { areApart, coincide, intervalOf, leewayPx, overhangs, type View } from './view';
+import { areApart, isWithin, leewayPx, overhangs, spansView, type View } from './view';
 
 /** A size may pass the envelope by this much, for rounding and tolerances. */
 const OVERSIZE = 1.02;
+/** Nearer than this, two sizes or scales are one thing measured badly. A misreading or a detail is further out. */
+const NEAR_MISS = 1.12;
+/** A shorter dimension cannot tell a near miss from a hit. */
+const TELLING_PX = 100;
+
+/** A layout taken for the part, with all that it is judged on. */
+export interface Claim extends Measured, Annotations {
+  envelope: Envelope;
+  allViews: View[];
+}
+
+const gapBetween = (view: View, span: Span): number => boxGap(view.box, boxAround(endPoints(span)));
 
 /** A dimension that starts on a view and ends off it means that some of the part was lost in tracing. */
-function runsPast({ views: own, matches }: Measured, { spans, textPx }: Annotations, views: View[]): boolean {
-  const agreed = matches.map(({ span }) => span);
-  return spans.some((span) => {
-    if (!span.isStrong) return false;
+function runsPast({ views, allViews, matches, strong, textPx }: Claim): boolean {
+  return strong.some((span) => {
+    const isNear = (view: View): boolean => gapBetween(view, span) <= REACH * textPx;
+    const view = bestOf(views, (one) => -gapBetween(one, span))!;
+    const owners = [...views, ...allViews.filter((other) => areApart(other, view) && isNear(other))];
+    if (!isNear(view) || owners.some((owner) => isWithin(owner, span))) return false;
     const leeway = leewayPx(lengthOf(span));
-    const gapTo = (view: View): number => boxGap(view.box, boxAround(endPoints(span)));
-    const holders = views.filter((view) => Math.max(...overhangs(intervalOf(view.box, span.axis), span)) <= leeway);
-    const view = bestOf(own, (one) => -gapTo(one))!;
-    if (
-      gapTo(view) > REACH * textPx ||
-      holders.some((holder) => own.includes(holder) || (areApart(holder, view) && gapTo(holder) <= REACH * textPx))
-    )
-      return false;
-    const [least, most] = overhangs(intervalOf(view.box, span.axis), span).sort((a, b) => a - b);
-    return agreed.includes(span) ? most <= lengthOf(span) + leeway : Math.abs(least) <= leeway;
+    const [least, most] = overhangs(extentOf(view.box, span.axis), span).sort((a, b) => a - b);
+    return matches.some((match) => match.span === span) ? most <= lengthOf(span) + leeway : Math.abs(least) <= leeway;
   });
 }
 
 /** A clearly printed size that the envelope cannot hold means that the views are a detail, or are broken short. */
-function isOutgrown(
-  _: Measured,
-  { numbers, spans }: Annotations,
-  _views: View[],
-  { stockShape, size, length }: Envelope,
-): boolean {
+function isOutgrown({ envelope: { stockShape, size, length }, views, sizes, numbers, strong }: Claim): boolean {
   const widest = stockShape === 'hex' ? CORNERS_PER_FLAT * size : size;
   const isTurned = stockShape === 'round' || stockShape === 'hex';
+  const isFullyDimensioned = sizes.every(({ clue }) => clue);
   return numbers.some((number) => {
+    const span = strong.find((one) => one.number === number && isMarked(one));
     const isAcross = isRound(number) || number.kind === 'acrossFlats';
-    if (
-      !number.isSure ||
-      !(isAcross || spans.some((span) => span.number === number && span.isStrong && isMarked(span)))
-    )
-      return false;
-    return number.value > OVERSIZE * (isAcross && isTurned ? widest : Math.max(widest, length));
+    const isMisread =
+      span && isFullyDimensioned && views.some((view) => isWithin(view, span) && !spansView(view, span));
+    const room = isAcross && isTurned ? widest : Math.max(widest, length);
+    return number.isSure && (isAcross || span) && !isMisread && number.value > OVERSIZE * room;
   });
 }
 
-/** An overall dimension whose number is not the size taken for it is misread, or the view is not to scale. */
-function isContradicted({ extents, sizes }: Measured, { spans }: Annotations): boolean {
-  return extents.some(({ shownIn }, i) => {
-    const overall = spans.filter(
-      (span) =>
-        span.isStrong &&
-        shownIn.some(({ view, axis }) => axis === span.axis && coincide(intervalOf(view.box, axis), span)),
-    );
-    return overall.length > 0 && sizes[i].source === 'scaled';
+/** A dimension right across a view outranks any other way of sizing it. If it does not fit, one of the two is wrong. */
+function isContradicted({ overalls, sizes, strong, numbers, witnesses }: Claim): boolean {
+  const isIgnored = (number: PrintedNumber): boolean => !witnesses.has(number);
+  return sizes.some(({ source, value, clue }, i) => {
+    if (clue?.span?.isStrong) return false;
+    if (spansOver(overalls[i], strong).some(({ number }) => isIgnored(number))) return true;
+    return source === 'scaled' && numbers.some((number) => isIgnored(number) && ratio(number.value, value) < NEAR_MISS);
   });
 }
 
-type Objection = (measured: Measured, annotations: Annotations, views: View[], envelope: Envelope) => boolean;
+/** A leader may have been taken for the circle next to its own. The view's longest dimension then just misses. */
+function missesScale({ views, strong, witnesses, scale, bare }: Claim): boolean {
+  const telling = strong.filter(
+    (span) =>
+      lengthOf(span) >= TELLING_PX &&
+      views.some((view) => isWithin(view, span)) &&
+      ratio(span.number.value / lengthOf(span), scale) < NEAR_MISS,
+  );
+  const longest = bestOf(telling, lengthOf);
+  return !bare.isPhoto && longest !== undefined && !witnesses.has(longest.number);
+}
 
-/** Any one of these shows that a layout is not the whole part. */
-export const OBJECTIONS: Objection[] = [runsPast, isOutgrown, isContradicted];
+/** Any one of these shows that a layout is not the whole part at its true scale. */
+export const OBJECTIONS: ((claim: Claim) => boolean)[] = [runsPast, isOutgrown, isContradicted, missesScale];

@@ -19,10 +19,10 @@ const MOST_INK_NEARBY = 0.25;
 const PAPER_LEVEL = 235;
 
 /** Glints on metal can pass for digits and arrows, but they do not stand on bare paper. */
-function isDimensioned({ spans, bare }: Annotations): boolean {
+function isDimensioned({ strong, bare }: Annotations): boolean {
   const isOnPaper = ({ box, heightPx }: Word): boolean =>
     levelAtShare(crop(bare.grey, growBox(box, Math.round(heightPx)), WHITE), MOST_INK_NEARBY) >= PAPER_LEVEL;
-  return spans.some(({ isStrong, number }) => isStrong && number.isSure && isOnPaper(number.word));
+  return strong.some(({ number }) => number.isSure && isOnPaper(number.word));
 }
 
 function isDocument({ words }: Annotations): boolean {

@@ -1,20 +1,24 @@
-import { ringArea } from '@billetwise/core';
 import { profileAlong } from '../photos/profile';
 import { boxArea } from '../raster/box';
-import { AXES, type Axis } from '../scale/span';
+import { AXES, type Axis, extentOf, otherAxis } from '../scale/span';
+import { HALF_STROKE_PX } from './bodies';
 import type { EndView } from './end-view';
-import { areAlike, areApart, areSameSize, coincide, intervalOf, otherAxis, sizeAlong, type View } from './view';
+import { areAlike, areApart, areSameSize, isBoxy, sizeAlong, spansView, type View } from './view';
 
 /** A view of a turned part is mirrored in its axis to within this share of its width, flats and keyways included. */
 const MOST_LOPSIDED = 0.02;
-/** From some side a block fills more of its bounds than a circle does, which is 79 %. */
-const BLOCK_FILL = 0.84;
+/** A silhouette with less than this share of a view's bounds is a hole or a pocket in it, and not another tracing. */
+const FEATURE_SHARE = 0.25;
 
 /** One of the part's overall sizes, as it is drawn. */
-export interface Extent {
+export interface Overall {
   px: number;
   /** The views that show it from end to end, and the axis that it runs along in each. */
   shownIn: { view: View; axis: Axis }[];
+  /** Two views in line have it in common. */
+  isShared?: boolean;
+  /** Its view is in line with another, and every tracing of that view gives the same length. */
+  isCertain?: boolean;
   /** Across a turned part, so that a diameter or a size across flats may give it. */
   isAcross?: boolean;
   end?: EndView & { view: View };
@@ -26,38 +30,34 @@ export interface Layout {
   kind: 'turned' | 'block' | 'lone';
   views: View[];
   /** The length comes first, but for a block, whose three edges are in no order. */
-  extents: Extent[];
+  overalls: Overall[];
   /** Whether the views are projected from one another. */
   isInLine: boolean;
 }
 
-function extentOf(axis: Axis, ...views: View[]): Extent {
-  return { px: sizeAlong(views[0], axis), shownIn: views.map((view) => ({ view, axis })) };
+function overallOf(axis: Axis, ...views: View[]): Overall {
+  return { px: sizeAlong(views[0], axis), shownIn: views.map((view) => ({ view, axis })), isShared: views.length > 1 };
 }
 
-const areInLine = (a: View, b: View, axis: Axis): boolean => coincide(intervalOf(a.box, axis), intervalOf(b.box, axis));
-
-function turnedLayouts(end: EndView & { view: View }, side: View): Layout[] {
-  return AXES.filter((across) => areAlike(sizeAlong(side, across), end.widthPx[across])).map((across) => {
+function turnedLayouts(side: View, end: NonNullable<Overall['end']>): Layout[] {
+  return AXES.filter((across) => areAlike(sizeAlong(side, across), sizeAlong(end.view, across))).map((across) => {
     const places = [{ view: side, axis: across }, ...AXES.map((axis) => ({ view: end.view, axis }))];
     const shownIn = places.filter(({ view, axis }) => areAlike(sizeAlong(view, axis), end.sizePx));
-    return {
-      kind: 'turned',
-      views: [side, end.view],
-      extents: [extentOf(otherAxis(across), side), { px: end.sizePx, shownIn, isAcross: true, end }],
-      isInLine: areInLine(side, end.view, across),
-    };
+    const isInLine = spansView(side, extentOf(end.view.box, across));
+    // Fine teeth lose their tips in tracing, and keep them in the side view.
+    const px = end.stockShape === 'round' ? Math.max(end.sizePx, sizeAlong(side, across)) : end.sizePx;
+    const size = { px, shownIn, isShared: isInLine, isAcross: true, end };
+    return { kind: 'turned', views: [side, end.view], overalls: [overallOf(otherAxis(across), side), size], isInLine };
   });
 }
 
 function blockLayouts(a: View, b: View): Layout[] {
   // Two like views, such as a side and its section, do not show whether the part is square or round.
-  if (areSameSize(a, b)) return [];
-  if ([a, b].every(({ outline, box }) => ringArea(outline) < BLOCK_FILL * boxArea(box))) return [];
-  return AXES.filter((shared) => areInLine(a, b, shared)).map((shared) => ({
+  const isBlock = (): boolean => !areSameSize(a, b) && [a, b].some(isBoxy);
+  return AXES.filter((shared) => spansView(a, extentOf(b.box, shared)) && isBlock()).map((shared) => ({
     kind: 'block',
     views: [a, b],
-    extents: [extentOf(shared, a, b), extentOf(otherAxis(shared), a), extentOf(otherAxis(shared), b)],
+    overalls: [overallOf(shared, a, b), overallOf(otherAxis(shared), a), overallOf(otherAxis(shared), b)],
     isInLine: true,
   }));
 }
@@ -67,25 +67,33 @@ function loneLayouts(view: View): Layout[] {
     (axis) => ({
       kind: 'lone',
       views: [view],
-      extents: [extentOf(axis, view), { ...extentOf(otherAxis(axis), view), isAcross: true }],
+      overalls: [overallOf(axis, view), { ...overallOf(otherAxis(axis), view), isAcross: true }],
       isInLine: false,
     }),
   );
 }
 
-/** A size may be printed on a third view, which is known by having two of the layout's extents. */
-function withFurtherViews(layout: Layout, views: View[]): Layout {
-  const others = views.filter((view) => layout.views.every((own) => areApart(own, view)));
-  const extents = layout.extents.map((extent) => {
+/** Adds what the other silhouettes say. A size may be printed on a third view, known by its having two of the sizes. */
+function inContext(layout: Layout, sides: View[]): Layout {
+  const others = sides.filter((view) => layout.views.every((own) => areApart(own, view)));
+  const isSteady = ({ view, axis }: Overall['shownIn'][number]): boolean =>
+    sides.every(
+      (other) =>
+        areApart(other, view) ||
+        Math.abs(sizeAlong(view, axis) - sizeAlong(other, axis)) <= HALF_STROKE_PX ||
+        boxArea(other.box) < FEATURE_SHARE * boxArea(view.box),
+    );
+  const overalls = layout.overalls.map((overall): Overall => {
     const isShown = (view: View, axis: Axis): boolean =>
-      areAlike(extent.px, sizeAlong(view, axis)) &&
-      layout.extents.some((other) => other !== extent && areAlike(other.px, sizeAlong(view, otherAxis(axis))));
+      areAlike(overall.px, sizeAlong(view, axis)) &&
+      layout.overalls.some((other) => other !== overall && areAlike(other.px, sizeAlong(view, otherAxis(axis))));
     const further = others.flatMap((view) =>
       AXES.filter((axis) => isShown(view, axis)).map((axis) => ({ view, axis })),
     );
-    return { ...extent, shownIn: [...extent.shownIn, ...further] };
+    const isCertain = layout.isInLine && (overall.isShared || overall.shownIn.some(isSteady));
+    return { ...overall, shownIn: [...overall.shownIn, ...further], isCertain };
   });
-  return { ...layout, extents };
+  return { ...layout, overalls };
 }
 
 /** Every way that the views fit together. A detail, a pictorial view or a title block rarely fits anything. */
@@ -93,12 +101,12 @@ export function findLayouts(views: View[]): Layout[] {
   const ends = views.flatMap((view) => (view.end ? { ...view.end, view } : []));
   const sides = views.filter((view) => !view.end);
   const layouts = sides.flatMap((side, i) => [
-    ...ends.filter((end) => areApart(end.view, side)).flatMap((end) => turnedLayouts(end, side)),
+    ...ends.filter((end) => areApart(end.view, side)).flatMap((end) => turnedLayouts(side, end)),
     ...sides
       .slice(i + 1)
       .filter((other) => areApart(other, side))
       .flatMap((other) => blockLayouts(side, other)),
     ...loneLayouts(side),
   ]);
-  return layouts.map((layout) => withFurtherViews(layout, sides));
+  return layouts.map((layout) => inContext(layout, sides));
 }

@@ -1,15 +1,17 @@
 import { roundTo } from '@billetwise/core';
 import { bestOf, sumOf } from '../raster/statistics';
+import { extentOf } from '../scale/span';
 import { countVotes, type Match } from '../scale/vote';
 import type { PrintedNumber } from '../text/numbers';
 import type { Annotations } from './annotations';
-import { type Clue, findClues } from './clues';
-import type { Extent, Layout } from './layouts';
-import { intervalOf, leewayPx } from './view';
+import { type Clue, findClues, isPlain } from './clues';
+import type { Overall, Layout } from './layouts';
+import { leewayPx } from './view';
 
 /** A number fits a scale within this share of its length, plus these pixels. A photo's slant needs more. */
 const FITS_SHARE = { flat: 0.01, photo: 0.035 };
 const FITS_PX = 2;
+const FAR_LONGER = 5;
 /** A clue weaker than this cannot propose a scale. */
 const LEAST_PROPOSER = 0.3;
 /** An overall size that is the sum of a chain counts for this, beside 1 for one printed on its own line. */
@@ -27,7 +29,7 @@ export interface Size {
 
 /** A layout at one scale. */
 export interface Measured extends Layout {
-  /** One for each extent. */
+  /** One for each overall. */
   sizes: Size[];
   /** The drawing's units to a pixel. */
   scale: number;
@@ -39,11 +41,11 @@ export interface Measured extends Layout {
 }
 
 /** Walks from one end of a view to the other along dimensions that meet end to end. */
-function sumOfChain({ shownIn, px }: Extent, matches: Match[]): number | undefined {
+function sumOfChain({ shownIn, px }: Overall, matches: Match[]): number | undefined {
   for (const { view, axis } of shownIn) {
-    const { from, to } = intervalOf(view.box, axis);
+    const { from, to } = extentOf(view.box, axis);
     const links = matches
-      .filter(({ span }) => span.axis === axis && span.isStrong)
+      .filter(({ span }) => span.axis === axis && span.isStrong && isPlain(span.number))
       .flatMap(({ span, value }) => [
         { from: span.from, to: span.to, value },
         { from: span.to, to: span.from, value: -value },
@@ -61,20 +63,32 @@ function sumOfChain({ shownIn, px }: Extent, matches: Match[]): number | undefin
   return undefined;
 }
 
+/** A drawing in whole numbers prints a washer 1.6 thick as 2. Only a far longer size can show that this has happened. */
+function roundingPx({ number, span, px }: Clue, proposer: Clue): number {
+  const isRounded =
+    span?.isStrong && number.isSure && [number, proposer.number].every(({ digits }) => /^\d+$/.test(digits));
+  return isRounded && proposer.px >= FAR_LONGER * px ? proposer.px / proposer.value / 2 : 0;
+}
+
 function measureAt(proposer: Clue, layout: Layout, clues: Clue[][], { spans, bare }: Annotations): Measured {
   const scale = proposer.value / proposer.px;
   const share = FITS_SHARE[bare.isPhoto ? 'photo' : 'flat'];
-  const miss = ({ value, px }: Clue): number => Math.abs(value / scale - px) / (share * px + FITS_PX);
+  const miss = (clue: Clue): number =>
+    Math.abs(clue.value / scale - clue.px) / Math.max(share * clue.px + FITS_PX, roundingPx(clue, proposer));
   const { matches } = countVotes(spans, { x: scale, y: scale });
 
-  const sizes = layout.extents.map((extent, i): Size => {
+  const partial = matches.filter(({ span }) => span.isStrong && !clues.flat().some((clue) => clue.span === span));
+  const isTaken = ({ number, span }: Clue): boolean =>
+    !span && isPlain(number) && partial.some((match) => match.span.number === number);
+
+  const sizes = layout.overalls.map((overall, i): Size => {
     const clue = bestOf(
-      clues[i].filter((one) => miss(one) <= 1),
+      clues[i].filter((one) => miss(one) <= 1 && !isTaken(one)),
       (one) => one.weight * (1 - miss(one) / 4),
     );
     if (clue) return { value: clue.value, source: 'printed', clue };
-    const total = sumOfChain(extent, matches);
-    return total ? { value: total, source: 'chained' } : { value: extent.px * scale, source: 'scaled' };
+    const total = sumOfChain(overall, matches);
+    return total ? { value: total, source: 'chained' } : { value: overall.px * scale, source: 'scaled' };
   });
   const overall = new Map(sizes.flatMap(({ clue }) => (clue ? [[clue.number, clue.weight] as const] : [])));
   const others = matches.filter(({ span }) => !overall.has(span.number));
@@ -86,15 +100,12 @@ function measureAt(proposer: Clue, layout: Layout, clues: Clue[][], { spans, bar
   return { ...layout, sizes, scale, matches, witnesses, score };
 }
 
-/** Each layout finds its own scale from its own overall sizes, so an enlarged detail cannot outvote the part. */
-export function measure(layout: Layout, annotations: Annotations): Measured | undefined {
-  const clues = layout.extents.map((extent) => findClues(extent, annotations));
-  const proposers = clues
+/** A layout finds its scales from its own overall sizes, so an enlarged detail cannot outvote the part. */
+export function measure(layout: Layout, annotations: Annotations): Measured[] {
+  const clues = layout.overalls.map((overall) => findClues(overall, annotations));
+  return clues
     .flat()
     .filter(({ weight }) => weight >= LEAST_PROPOSER)
-    .sort((a, b) => b.px - a.px);
-  return bestOf(
-    proposers.map((proposer) => measureAt(proposer, layout, clues, annotations)),
-    ({ score }) => score,
-  );
+    .sort((a, b) => b.px - a.px)
+    .map((proposer) => measureAt(proposer, layout, clues, annotations));
 }

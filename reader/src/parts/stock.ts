@@ -1,9 +1,10 @@
 import type { ComponentResult } from '@billetwise/core';
-import { AXES } from '../scale/span';
+import { boxCentre } from '../raster/box';
+import { AXES, middleOf, type Span } from '../scale/span';
 import type { Annotations } from './annotations';
 import { isRound } from './clues';
 import type { Measured } from './measure';
-import { areApart, areSameSize, intervalOf, leewayPx, middleOf, sizeAlong, type View } from './view';
+import { areApart, areSameSize, leewayPx, sizeAlong, type View } from './view';
 
 export type Envelope = Pick<ComponentResult, 'stockShape' | 'size' | 'thickness' | 'length'>;
 
@@ -24,34 +25,31 @@ function asBlock(edges: number[]): Envelope {
 
 /** With no end view, only a sign on a size tells round from hex, square or flat. */
 function loneShape(
-  { views: [view], extents, sizes, matches }: Measured,
+  { views: [view], overalls, sizes, matches }: Measured,
   { words }: Annotations,
   views: View[],
 ): 'round' | 'hex' | undefined {
-  const widest = sizes[1].clue?.number;
-  if (widest?.kind === 'acrossFlats') return 'hex';
-  if (widest && isRound(widest)) return 'round';
-
-  const { axis } = extents[1].shownIn[0];
-  const centreLine = middleOf(intervalOf(view.box, axis));
-  const hasDiameter = matches.some(
-    ({ span }) =>
-      isRound(span.number) && span.axis === axis && Math.abs(middleOf(span) - centreLine) <= leewayPx(extents[1].px),
-  );
   const isProjected = (other: View): boolean =>
     AXES.some(
-      (along) =>
-        Math.abs(middleOf(intervalOf(other.box, along)) - middleOf(intervalOf(view.box, along))) <
-        sizeAlong(other, along) / 2,
+      (along) => Math.abs(boxCentre(other.box)[along] - boxCentre(view.box)[along]) < sizeAlong(other, along) / 2,
     );
-  const hasOtherView = views.some((other) => areApart(other, view) && isProjected(other) && !areSameSize(other, view));
-  return hasDiameter && !hasOtherView && !words.some(({ text }) => NOT_ROUND.test(text)) ? 'round' : undefined;
+  const others = views.filter((other) => areApart(other, view) && isProjected(other) && !areSameSize(other, view));
+  const widest = sizes[1].clue?.number;
+  if (widest?.kind === 'acrossFlats') return 'hex';
+  if (others.some(({ end }) => end?.stockShape === 'hex')) return undefined;
+  if (widest && isRound(widest)) return 'round';
+
+  const { axis } = overalls[1].shownIn[0];
+  const isCentred = (span: Span): boolean =>
+    span.axis === axis && Math.abs(middleOf(span) - boxCentre(view.box)[axis]) <= leewayPx(overalls[1].px);
+  const hasDiameter = matches.some(({ span }) => isRound(span.number) && isCentred(span));
+  return hasDiameter && others.length === 0 && !words.some(({ text }) => NOT_ROUND.test(text)) ? 'round' : undefined;
 }
 
 /** In the drawing's unit. Undefined when the views do not show the stock's shape. */
 export function findEnvelope(measured: Measured, annotations: Annotations, views: View[]): Envelope | undefined {
   const values = measured.sizes.map(({ value }) => value);
   if (measured.kind === 'block') return asBlock(values);
-  const stockShape = measured.extents[1].end?.stockShape ?? loneShape(measured, annotations, views);
+  const stockShape = measured.overalls[1].end?.stockShape ?? loneShape(measured, annotations, views);
   return stockShape && { stockShape, size: values[1], length: values[0] };
 }

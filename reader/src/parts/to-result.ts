@@ -1,22 +1,21 @@
 import { type ComponentResult, distanceBetween, roundTo } from '@billetwise/core';
 import type { Page } from '../page/page';
 import { boxCentre } from '../raster/box';
-import { type Axis, endPoints, type Stretch } from '../scale/span';
+import { type Axis, endPoints, type Stretch, extentOf, otherAxis } from '../scale/span';
 import { findUnit } from '../text/units';
 import type { Annotations } from './annotations';
 import type { Answer } from './choose';
 import type { Measured } from './measure';
-import { intervalOf, otherAxis } from './view';
 
 /** Printed sizes confirm a shape. Two views that merely line up make it likely. */
 const CONFIDENCE = { proven: 0.9, likely: 0.6 };
 
 /** The view that shows the part's length, in the uploaded image. */
-function boxOf({ extents, sizes }: Measured, length: number, page: Page): ComponentResult['box'] {
-  const { view, axis } = extents[sizes.findIndex(({ value }) => value === length)].shownIn[0];
+function boxOf({ overalls, sizes }: Measured, length: number, page: Page): ComponentResult['box'] {
+  const { view, axis } = overalls[sizes.findIndex(({ value }) => value === length)].shownIn[0];
   const centre = boxCentre(view.box);
   const ends = (along: Axis) =>
-    endPoints({ ...intervalOf(view.box, along), axis: along, level: centre[otherAxis(along)] } as Stretch).map(
+    endPoints({ ...extentOf(view.box, along), axis: along, level: centre[otherAxis(along)] } as Stretch).map(
       page.toImage,
     );
   const [[from, to], [left, right]] = [ends(axis), ends(otherAxis(axis))];

@@ -1,6 +1,5 @@
-import { greyAt } from '../raster/raster';
 import { bestOf, median, quantile, sumOf } from '../raster/statistics';
-import type { Planes } from './load-photo';
+import { type Photo, type Planes, toneAt } from './load-photo';
 import type { Profile } from './profile';
 
 /** The stock shows where the part is widest: over this share of its greatest width, leaving out burrs. */
@@ -17,20 +16,29 @@ const NARROWEST_FACE = 4;
 const RIDGE_CONTRAST = 5;
 /** Grey levels by which any face wanders. */
 const NOISE = 1;
-/** One flat face wanders by under this share of its tone. A cylinder darkens far more towards its sides. */
-const EVEN_FACE = 0.025;
-/** A block keeps its width for at least this share of its length. */
-const BLOCK_LENGTH = 0.75;
+/** A plain bar or a block keeps its width for at least this share of its length. */
+const PLAIN_LENGTH = 0.8;
+/** As shares of the tone: the least that it bows across a cylinder, and the most that it wanders over a flat face. */
+const LEAST_BOW = 0.08;
+const MOST_MOTTLING = 0.12;
+/** A square head shows one face, which wanders by under this share of its tone. Even matt round bar wanders more. */
+const EVEN_FACE = 0.035;
+
+const FLATS_PER_CORNER = Math.cos(Math.PI / 6);
 
 export interface Stock {
-  stockShape: 'round' | 'hex' | 'flat';
+  stockShape: 'round' | 'hex' | 'square' | 'flat';
   /** Diameter, across flats or width. */
   sizePx: number;
+  profile: Profile;
 }
 
-/** The mean distance of tones from the middle tone of their own face. */
-function wandering(faces: number[][]): number {
-  const strays = faces.flatMap((face) => face.map((tone) => Math.abs(tone - median(face))));
+/** The mean distance of tones from the middle tone of their own strip. */
+function wandering(strips: number[][]): number {
+  const strays = strips.flatMap((strip) => {
+    const middle = median(strip);
+    return strip.map((tone) => Math.abs(tone - middle));
+  });
   return sumOf(strays, (stray) => stray) / strays.length;
 }
 
@@ -46,28 +54,46 @@ function ridgeContrast(tones: number[], ridges: number[]): number {
   return Math.min(...steps) / (wandering(faces) + NOISE);
 }
 
-/** Tells the stock from the light across the widest stretch: flat faces are each one tone, and a cylinder is not. */
-export function findStock(planes: Planes, { widths, sides, toPhoto }: Profile): Stock {
-  const greatest = quantile(widths, WITHOUT_BURRS);
-  const stations = [...widths.keys()].filter((station) => widths[station] >= WIDEST * greatest);
-  const widthPx = median(stations.map((station) => widths[station]));
-  const tones = Array.from({ length: SAMPLES }, (_, sample) => {
-    const points = stations.map((station) =>
-      toPhoto(station, sides[0][station] + (widths[station] * (sample + 0.5)) / SAMPLES),
-    );
-    return median(points.map(({ x, y }) => sumOf(planes, (plane) => greyAt(plane, x, y)) / planes.length));
-  });
-
+/** For three even faces between two corners: the angle in radians by which the hex is rolled off its flat. */
+function hexRoll(tones: number[]): number | undefined {
   const pairs = MIDDLE_FACE.flatMap((face) => tones.map((_, first) => [first, first + face]));
   const visible = pairs.filter(([first, second]) => first >= NARROWEST_FACE && second <= SAMPLES - NARROWEST_FACE);
   const ridges = bestOf(visible, (pair) => ridgeContrast(tones, pair))!;
-  if (ridgeContrast(tones, ridges) >= RIDGE_CONTRAST) {
-    const offCentre = (ridges[0] + ridges[1]) / SAMPLES - 1;
-    const rolled = Math.atan(offCentre / Math.cos(Math.PI / 6));
-    return { stockShape: 'hex', sizePx: (widthPx * Math.cos(Math.PI / 6)) / Math.cos(rolled) };
+  const offCentre = (ridges[0] + ridges[1]) / SAMPLES - 1;
+  return ridgeContrast(tones, ridges) >= RIDGE_CONTRAST ? Math.atan(offCentre / FLATS_PER_CORNER) : undefined;
+}
+
+/** How far tones depart from a steady slope, which uneven light gives to a flat face too. */
+function bowOf(tones: number[]): number {
+  const reach = SAMPLES / 5;
+  const inner = tones.slice(RIDGE, -RIDGE);
+  return quantile(
+    inner.slice(reach, -reach).map((tone, i) => Math.abs(tone - (inner[i] + inner[i + 2 * reach]) / 2)),
+    0.75,
+  );
+}
+
+/** Tells the stock from the light across the widest stretch. Undefined for a rectangle with a picture on it. */
+export function findStock({ fine, coarse }: Photo, profile: Profile): Stock | undefined {
+  const { widths, sides, toPhoto } = profile;
+  const greatest = quantile(widths, WITHOUT_BURRS);
+  const stations = [...widths.keys()].filter((station) => widths[station] >= WIDEST * greatest);
+  const sizePx = median(stations.map((station) => widths[station]));
+  const lengthwise = (planes: Planes): number[][] =>
+    Array.from({ length: SAMPLES }, (_, sample) =>
+      stations.map((station) =>
+        toneAt(planes, toPhoto(station, sides[0][station] + (widths[station] * (sample + 0.5)) / SAMPLES)),
+      ),
+    );
+
+  const tones = lengthwise(fine).map(median);
+  const mottling = wandering(lengthwise(coarse));
+  const isPlain = widths.filter((width) => width >= PLAIN_LENGTH * greatest).length >= PLAIN_LENGTH * widths.length;
+  if (isPlain && bowOf(tones) < Math.max(mottling, LEAST_BOW * median(tones))) {
+    return mottling <= MOST_MOTTLING * median(tones) ? { stockShape: 'flat', sizePx, profile } : undefined;
   }
-  const isBlock =
-    wandering([tones.slice(RIDGE, -RIDGE)]) <= EVEN_FACE * median(tones) &&
-    stations.length >= BLOCK_LENGTH * widths.length;
-  return { stockShape: isBlock ? 'flat' : 'round', sizePx: widthPx };
+  const roll = hexRoll(tones);
+  if (roll !== undefined) return { stockShape: 'hex', sizePx: (sizePx * FLATS_PER_CORNER) / Math.cos(roll), profile };
+  const isOneFace = wandering([tones.slice(RIDGE, -RIDGE)]) <= EVEN_FACE * median(tones);
+  return { stockShape: isOneFace ? 'square' : 'round', sizePx, profile };
 }

@@ -1,6 +1,8 @@
+import type { Point } from '@billetwise/core';
 import sharp from 'sharp';
 import { decode } from '../page/load';
-import type { Raster } from '../raster/raster';
+import { greyAt, type Raster } from '../raster/raster';
+import { sumOf } from '../raster/statistics';
 
 /** A part's edge is still sharp at this size when the focus is a little off, and the grain of a bench has faded. */
 const LONG_SIDE_PX = 560;
@@ -34,4 +36,8 @@ export async function loadPhoto(file: Buffer): Promise<Photo> {
     }));
   };
   return { fine: await blurred(FINE_BLUR), coarse: await blurred(COARSE_BLUR) };
+}
+
+export function toneAt(planes: Planes, { x, y }: Point): number {
+  return sumOf(planes, (plane) => greyAt(plane, x, y)) / planes.length;
 }

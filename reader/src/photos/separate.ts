@@ -1,13 +1,19 @@
+import { sum } from '@billetwise/core';
 import { type Box, growBox, touchesEdge } from '../raster/box';
 import { fillHoles, labelComponents, maskOf } from '../raster/components';
 import { dilate, erode } from '../raster/morphology';
-import { blank, countSet, mapValues, type Mask, type Raster } from '../raster/raster';
+import { blank, countSet, levelAtShare, type Mask, type Raster } from '../raster/raster';
+import { sumOf } from '../raster/statistics';
 import type { Photo, Planes } from './load-photo';
 
 /** A soft edge is as steep after the coarse blur as before it, give or take this factor. A sharp one is far less so. */
 const SOFT_EDGE_ALLOWANCE = 1.3;
 /** In grey levels: from just above the noise of paper to just above the grain of a rough bench. */
-const EDGE_LEVELS = [4, 6, 9, 13, 19, 27];
+const EDGE_LEVELS = [3, 4, 5, 7, 9, 12, 16, 21, 27, 35];
+/** A shadow keeps each colour's share of the ground's light to within this, and is never brighter by this factor. */
+const SHADOW = { tint: 0.045, brightness: 1.8 };
+/** Added to each colour before they are compared, since near black they are all noise. */
+const BLACK_LEVEL = 28;
 /** Bright metal mirrors the paper, which leaves gaps of up to twice this in its edge. */
 const BRIDGE_PX = 4;
 /** An edge shows this far outside the metal. */
@@ -48,13 +54,23 @@ export function sharpEdges({ fine, coarse }: Photo): Raster {
   return edges;
 }
 
-function cutOutAt(edges: Raster, level: number): Cutout[] {
-  const enclosed = fillHoles(
-    dilate(
-      mapValues(edges, (value) => Number(value >= level)),
-      BRIDGE_PX,
-    ),
-  );
+/** What can be neither the ground nor a shadow on it. The ground is taken to fill most of the photo. */
+function unlikeGround(planes: Planes): Mask {
+  const ground = planes.map((plane) => levelAtShare(plane, 0.5) + BLACK_LEVEL);
+  const groundLight = sum(ground);
+  const mask = blank(planes[0]);
+  for (let i = 0; i < mask.data.length; i++) {
+    const light = sumOf(planes, ({ data }) => data[i] + BLACK_LEVEL);
+    const isTinted = planes.some(
+      ({ data }, colour) => Math.abs((data[i] + BLACK_LEVEL) / light - ground[colour] / groundLight) > SHADOW.tint,
+    );
+    mask.data[i] = Number(isTinted || light > SHADOW.brightness * groundLight);
+  }
+  return mask;
+}
+
+function cutOutAt(marks: Mask): Cutout[] {
+  const enclosed = fillHoles(dilate(marks, BRIDGE_PX));
   const solid = dilate(erode(enclosed, BRIDGE_PX + EDGE_SPREAD_PX + SCRATCH_PX), SCRATCH_PX);
   const covered = countSet(solid);
   const pieces = labelComponents(solid);
@@ -72,6 +88,9 @@ function cutOutAt(edges: Raster, level: number): Cutout[] {
 }
 
 /** The objects that sharp edges enclose, once for each idea of how sharp an edge must be. */
-export function cutOut(edges: Raster): Cutout[] {
-  return EDGE_LEVELS.flatMap((level) => cutOutAt(edges, level));
+export function cutOut(planes: Planes, edges: Raster): Cutout[] {
+  const unlike = unlikeGround(planes);
+  return EDGE_LEVELS.flatMap((level) =>
+    cutOutAt({ ...unlike, data: unlike.data.map((isUnlike, i) => isUnlike | Number(edges.data[i] >= level)) }),
+  );
 }
