@@ -1,7 +1,7 @@
 import type { Entries, Outcome, SectionPicture } from '@billetwise/core';
 import type { ReactNode } from 'react';
-import { useAfterPaint } from '@/components/calculator/use-after-paint';
 import { SectionViews } from '@/components/section/section-views';
+import { useAfterPaint } from '@/hooks/use-after-paint';
 import { useWorksheet } from '@/hooks/use-worksheet';
 
 /** The 3D bar and the dimensioned section, once there is one. */

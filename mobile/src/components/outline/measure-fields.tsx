@@ -30,7 +30,8 @@ interface Props {
   unit: Unit;
 }
 
-function MeasureField({ measure, editing: { tracing, change }, unit }: Props & { measure: OutlineMeasure }): ReactNode {
+function MeasureField({ measure, editing, unit }: Props & { measure: OutlineMeasure }): ReactNode {
+  const { tracing } = editing;
   const [typed, setTyped] = useState<Typing>();
   const typing = typed && sameContours(typed.after, tracing) ? typed : undefined;
   const { label, valueMm, signed } = measure;
@@ -40,7 +41,7 @@ function MeasureField({ measure, editing: { tracing, change }, unit }: Props & {
     const parsed = parseSize(text, unit, { signed });
     const after = parsed.status === 'ok' ? apply(parsed.value) : before;
     setTyped({ text, problem: parsed.status === 'invalid' ? parsed.message : undefined, before, apply, after });
-    change(after, !!typing);
+    editing.type(after, !!typing);
   }
 
   return (

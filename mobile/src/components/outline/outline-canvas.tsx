@@ -21,7 +21,7 @@ import {
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Path } from 'react-native-svg';
 import { REACH_PX, type Drag } from '@/components/capture/use-touches';
@@ -56,7 +56,7 @@ function Tools({ editing: { tracing, selected, placing, canUndo, select, undo } 
   );
 }
 
-export function OutlineCanvas({ editing, unit, photo, faultAt }: Props): ReactNode {
+export const OutlineCanvas = memo(function OutlineCanvas({ editing, unit, photo, faultAt }: Props): ReactNode {
   const { tracing, selected, placing } = editing;
   // A drag redraws only this canvas. The results and the 3D bar follow when it ends.
   const [dragged, setDragged] = useState<Tracing>();
@@ -129,4 +129,4 @@ export function OutlineCanvas({ editing, unit, photo, faultAt }: Props): ReactNo
       )}
     </ZoomCanvas>
   );
-}
+});

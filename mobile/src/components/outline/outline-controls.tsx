@@ -1,5 +1,5 @@
 import { acceptSuggestion, addRoundHole, formatSize, overallMeasures, type Unit } from '@billetwise/core';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Columns } from '@/components/patterns/columns';
 import { Button } from '@/components/ui/button';
@@ -7,6 +7,8 @@ import { Checkbox } from '@/components/ui/checkbox';
 import { Text } from '@/components/ui/text';
 import { MeasureFields } from './measure-fields';
 import type { OutlineEditing, Placing } from './use-outline-editing';
+
+const StillCheckbox = memo(Checkbox);
 
 interface Props {
   editing: OutlineEditing;
@@ -26,12 +28,15 @@ export function OverallSize({ editing, unit }: Props): ReactNode {
           onPress={() => editing.change(acceptSuggestion(tracing))}
         />
       )}
-      {!tracing.unscaled && <Checkbox label="Keep proportions" checked={even} onChange={setEven} />}
+      {!tracing.unscaled && <StillCheckbox label="Keep proportions" checked={even} onChange={setEven} />}
     </>
   );
 }
 
-export function RingButtons({ editing: { tracing, change, select, place }, unit }: Props): ReactNode {
+export const RingButtons = memo(function RingButtons({
+  editing: { tracing, change, select, place },
+  unit,
+}: Props): ReactNode {
   function bore(): void {
     change(addRoundHole(tracing, unit));
     select({ kind: 'hole', ring: tracing.holes.length + 1, index: 0 });
@@ -43,7 +48,7 @@ export function RingButtons({ editing: { tracing, change, select, place }, unit 
       <Button label="Redraw" className="grow" onPress={() => place({ ring: 'outline', corners: [] })} />
     </View>
   );
-}
+});
 
 export function PlacingControls({
   editing,

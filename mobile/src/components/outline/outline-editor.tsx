@@ -1,5 +1,5 @@
 import { findOutlineFault, type Tracing, type Unit } from '@billetwise/core';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/patterns/notice';
 import { Text } from '@/components/ui/text';
@@ -28,13 +28,16 @@ export const OutlineEditor = memo(function OutlineEditor({
 }: Props): ReactNode {
   const editing = useOutlineEditing(contours, onChange);
   const { selected, placing } = editing;
-  const fault = useMemo(() => (placing ? undefined : findOutlineFault(contours)), [contours, placing]);
+  // While a size is typed, the digits go first and the picture follows.
+  const deferred = useDeferredValue(editing);
+  const drawn = editing.typed && !placing ? deferred : editing;
+  const fault = useMemo(() => (placing ? undefined : findOutlineFault(drawn.tracing)), [drawn.tracing, placing]);
   const hint = contours.unscaled
     ? 'Type one size that you know: either of these, or tap an edge or a hole.'
     : 'Drag a point, or tap a point, an edge or a hole to change it.';
   return (
     <View className="gap-3">
-      <OutlineCanvas editing={editing} unit={unit} photo={contours.toImage && photo} faultAt={fault?.at} />
+      <OutlineCanvas editing={drawn} unit={unit} photo={contours.toImage && photo} faultAt={fault?.at} />
       {fault && <Notice tone="error" text={`No result: ${fault.cause}.${fault.at ? ' The place is circled.' : ''}`} />}
       {placing ? (
         <PlacingControls editing={editing} placing={placing} />
@@ -46,7 +49,7 @@ export const OutlineEditor = memo(function OutlineEditor({
             <Text variant="small">{hint}</Text>
           )}
           {!hideOverallSize && <OverallSize editing={editing} unit={unit} />}
-          <RingButtons editing={editing} unit={unit} />
+          <RingButtons editing={drawn} unit={unit} />
         </>
       )}
     </View>

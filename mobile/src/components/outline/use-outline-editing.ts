@@ -16,16 +16,19 @@ export interface OutlineEditing {
   selected?: OutlinePart;
   placing?: Placing;
   canUndo: boolean;
+  /** The last change came from a size field. */
+  typed: boolean;
   select(part: OutlinePart | undefined): void;
+  change(tracing: Tracing): void;
   /** `amends` joins it to the change before, so that all the keys of one typed size undo together. */
-  change(tracing: Tracing, amends?: boolean): void;
+  type(tracing: Tracing, amends: boolean): void;
   place(placing: Placing | undefined): void;
   closeRing(): void;
   undo(): void;
 }
 
 export function useOutlineEditing(tracing: Tracing, onChange: (tracing: Tracing) => void): OutlineEditing {
-  const [history, setHistory] = useState({ past: [] as Tracing[], present: tracing });
+  const [history, setHistory] = useState({ past: [] as Tracing[], present: tracing, typed: false });
   const [chosen, select] = useState<OutlinePart>();
   const [placed, place] = useState<Placing>();
 
@@ -33,20 +36,22 @@ export function useOutlineEditing(tracing: Tracing, onChange: (tracing: Tracing)
   const past = sameContours(history.present, tracing) ? history.past : [];
   const placing = placed ?? (tracing.outline.length === 0 ? FIRST_OUTLINE : undefined);
 
-  function moveTo(present: Tracing, before: Tracing[]): void {
-    setHistory({ past: before, present });
+  function moveTo(present: Tracing, before: Tracing[], typed = false): void {
+    setHistory({ past: before, present, typed });
     onChange(present);
   }
-  const change: OutlineEditing['change'] = (next, amends) =>
-    moveTo(next, amends ? past : [...past, tracing].slice(-UNDO_STEPS));
+  const withPresent = (): Tracing[] => [...past, tracing].slice(-UNDO_STEPS);
+  const change = (next: Tracing): void => moveTo(next, withPresent());
 
   return {
     tracing,
     selected: !placing && chosen && pointsOfPart(tracing, chosen).length > 0 ? chosen : undefined,
     placing,
     canUndo: past.length > 0 || !!placing?.corners.length,
+    typed: history.typed,
     select,
     change,
+    type: (next, amends) => moveTo(next, amends ? past : withPresent(), true),
     place,
     closeRing() {
       if (!placing) return;
