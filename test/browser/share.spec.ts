@@ -1,7 +1,7 @@
 import type { Summary } from '@billetwise/core';
 import { cardHtml } from '../../mobile/src/lib/share/card-html';
-import { SUMMARIES } from './share-samples';
 import { button, expect, fill, openTool, saveAs, signIn, test, text } from './support';
+import { SAMPLES } from './support/samples';
 
 const NAME = '<b>3/4" & पीतल';
 
@@ -32,7 +32,7 @@ test('the card of every tool is one page, and so is one with too many rows', asy
     await page.setContent(cardHtml({ toolTitle, name: 'W'.repeat(60), date: new Date(), summary }));
     return (await page.pdf({ preferCSSPageSize: true })).toString('latin1').match(/\/Type \/Page\b/g);
   };
-  for (const [title, summary] of Object.entries(SUMMARIES)) {
+  for (const [title, { summary }] of Object.entries(SAMPLES)) {
     expect(await pages(title, summary), title).toHaveLength(1);
     await expect(page.getByText('more rows')).toBeHidden();
   }
@@ -40,7 +40,7 @@ test('the card of every tool is one page, and so is one with too many rows', asy
   const rows = Array.from({ length: 200 }, (_, i) => [`Scrap lot ${i}`, '5.00 kg']);
   expect(
     await pages('Charge Mix', {
-      ...SUMMARIES.Calculator,
+      ...SAMPLES.Calculator.summary,
       tables: [{ title: 'Metals', columns: ['Metal', 'Weight'], rows }],
     }),
   ).toHaveLength(1);

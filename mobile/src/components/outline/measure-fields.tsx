@@ -54,7 +54,7 @@ function MeasureField({ measure, editing, unit }: Props & { measure: OutlineMeas
       value={
         typing?.text ?? (valueMm === undefined ? '' : formatPlain(roundTo(fromMm(valueMm, unit), SHOWN_DECIMALS[unit])))
       }
-      error={typing?.problem}
+      error={typing?.problem && `${typing.problem}. The outline is as it was.`}
       onChangeText={type}
       onBlur={() => typing?.problem || setTyped(undefined)}
     />
