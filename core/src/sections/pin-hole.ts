@@ -5,7 +5,7 @@ import type { HollowRules } from './shape-rules';
 export function pinHole<Name extends string>(within: Name): HollowRules<Name> {
   return {
     bores: ['round'],
-    hint: 'pin hole',
+    hint: 'pin',
     room: (dims) => ({
       within,
       innerSide: 'bottom',
