@@ -70,7 +70,7 @@ test('acceptance 6: 1000 kg at 80 % takes 1250 kg and 13 billets, and a setup ma
   await fill(page, { Capacity: '500' });
   await button(page, 'Done').click();
   await expectFigures(page, { heats: '3' });
-  await button(page, /^500.00 kg heat/).click();
+  await button(page, /^500.00 kg heat.*Open it to enter Losses/).click();
   await fill(page, { Capacity: '250' });
   await button(page, 'Done').click();
   await expectFigures(page, { rawKg: '1250', heats: '5' });

@@ -8,6 +8,7 @@ import { SectionThumbnail } from '@/components/section/section-thumbnail';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import { toolOfType } from '@/lib/tools';
 import { useCalculations } from '@/providers/records';
 import { linkToSaved } from './links';
@@ -24,7 +25,12 @@ export function LinkCard<I extends Entries>({ model, link, onOpen, onRenew }: Pr
   const outcome = model.evaluate(link.inputs);
   const summary = model.summarise(link.inputs, outcome);
   const [problem] = Object.values(outcome.problems);
-  const fault = problem ?? (outcome.needed.length > 0 ? `Open it to enter ${outcome.needed[0]}` : undefined);
+  const [lacking] = outcome.needed;
+  // A quote has no use for the billet that an order plan waits for.
+  const awaited = useWatch(useWorksheet(), (holder) =>
+    holder.outcome.needed.some((label) => label.startsWith(`${lacking} in`)),
+  );
+  const fault = problem ?? (lacking && (awaited || !summary) ? `Open it to enter ${lacking}` : undefined);
   const source = useCalculations().find(({ id }) => id === link.saved?.id);
   const latest = source && linkToSaved(model, source);
   const name = source?.name ?? link.saved?.name;
