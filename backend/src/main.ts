@@ -21,7 +21,7 @@ runCommand(async () => {
   const app = await createApp({
     settings,
     smsSender: new GatewaySender(settings),
-    imageReader: settings.RUN_READER ? new ReaderProcess() : undefined,
+    imageReader: settings.RUN_READER ? new ReaderProcess({ givesWay: true }) : undefined,
   });
   const port = await listen(app, settings);
   const log = app.get<Log>(LOG);

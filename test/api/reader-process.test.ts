@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { ReaderProcess } from '@billetwise/backend';
 import { afterEach, expect, test, vi } from 'vitest';
 
-const reader = new ReaderProcess([], join(__dirname, 'unruly-reader.js'));
+const reader = new ReaderProcess({ execArgv: [], script: join(__dirname, 'unruly-reader.js') });
 afterEach(() => reader.close());
 
 const ask = (order: string, signal = new AbortController().signal) =>

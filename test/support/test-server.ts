@@ -29,7 +29,7 @@ export async function startTestServer({
   settings,
 }: TestServerOptions = {}) {
   const databaseUrl = newDatabaseUrl();
-  const readers = { real: new ReaderProcess(RUN_TYPESCRIPT), fixed: fixedReader, none: undefined };
+  const readers = { real: new ReaderProcess({ execArgv: RUN_TYPESCRIPT }), fixed: fixedReader, none: undefined };
   const environment = {
     ...TEST_SETTINGS,
     DATABASE_URL: databaseUrl,

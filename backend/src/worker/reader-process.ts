@@ -1,10 +1,24 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, getPriority, setPriority } from 'node:os';
 import { extname, join } from 'node:path';
 import type { AnalysisKind } from '@billetwise/core';
 import type { ImageReader, ImageReading } from '../modules/analysis/image-reader';
 
 const READER_SCRIPT = join(__dirname, `reader-child${extname(__filename)}`);
+
+interface ReaderOptions {
+  script?: string;
+  execArgv?: string[];
+  /** Lets requests in the same server go first when the cores are busy. */
+  givesWay?: boolean;
+}
+
+function startChild({ script = READER_SCRIPT, execArgv, givesWay }: ReaderOptions): ChildProcess {
+  const child = fork(script, { execArgv, serialization: 'advanced' });
+  if (givesWay && child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+  return child;
+}
 
 /**
  * Runs the reader in a child process, which starts with the first image and stays for the next.
@@ -13,13 +27,10 @@ const READER_SCRIPT = join(__dirname, `reader-child${extname(__filename)}`);
 export class ReaderProcess implements ImageReader {
   private child?: ChildProcess;
 
-  constructor(
-    private readonly execArgv = process.execArgv,
-    private readonly script = READER_SCRIPT,
-  ) {}
+  constructor(private readonly options: ReaderOptions = {}) {}
 
   async read(image: Buffer, kind: AnalysisKind, signal: AbortSignal): Promise<ImageReading> {
-    if (!this.child?.connected) this.child = fork(this.script, { execArgv: this.execArgv, serialization: 'advanced' });
+    if (!this.child?.connected) this.child = startChild(this.options);
     const { child } = this;
     const settled = new AbortController();
     signal.addEventListener('abort', () => settled.abort(), { once: true });
