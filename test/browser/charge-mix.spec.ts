@@ -1,4 +1,7 @@
-import { button, expect, field, figure, fill, openTool, saveAs, sheet, signIn, test, text } from './support';
+import { chargeModel, toSavedForm } from '@billetwise/core';
+import { yard } from '../planning/yard';
+import { apiClient } from '../support/api-client';
+import { apiUrl, button, expect, field, figure, fill, openTool, saveAs, sheet, signIn, test, text } from './support';
 import { expectFigures } from './support/expect-figures';
 import { pickAlloy } from './support/planning';
 
@@ -77,4 +80,17 @@ test('a charge is found offline, is never stale, names what it cannot meet, and 
   await openTool(page, 'Saved');
   await button(page, /^Heat 12.*496.69 INR\/kg/).click();
   await expectFigures(page, { 'kg:en-cw614n': '1972' });
+});
+
+test('200 metals are saved whole, and any of them is found by its name', async ({ page }) => {
+  const inputs = yard(200);
+  const last = inputs.metals[199].name;
+  const { token } = await signIn(page);
+  await apiClient(apiUrl(), token).post('/calculations', { ...toSavedForm(chargeModel, inputs), name: 'Yard' });
+  await page.reload();
+  await button(page, /^Yard/).click();
+  await expect(field(page, /^Price of/)).toHaveCount(20);
+  await expect(text(page, 'A charge takes at most 200 metals')).toBeVisible();
+  await fill(page, { 'Find a metal': last.toLowerCase(), [`Price of ${last}`]: '' });
+  await expect(text(page, `Still needed: Price of ${last}`)).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { addMetal, chargeModel, metalOfAlloy, MOST_CHARGE_METALS, pureMetal, type ChargeMetal } from '@billetwise/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { toast } from 'sonner-native';
 import { AddElement } from '@/components/grades/add-element';
 import { AlloyPicker } from '@/components/materials/alloy-picker';
@@ -12,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import { countOf } from '@/lib/store';
 import { useMeltableAlloys } from './heat-fields';
-import { MetalRow } from './metal-row';
+import { MetalRows } from './metal-rows';
 
 export function MetalList(): ReactNode {
   const sheet = useWorksheet(chargeModel);
@@ -34,13 +33,7 @@ export function MetalList(): ReactNode {
       hint={metals.length > 0 ? hint : 'Pure metals, scrap of any grade, or your own materials'}
       startOpen={isCharge}
     >
-      {metals.length > 0 && (
-        <View className="-mx-3 -mt-3">
-          {metals.map((metal) => (
-            <MetalRow key={metal.id} metal={metal} hasLeast={isCharge} />
-          ))}
-        </View>
-      )}
+      <MetalRows metals={metals} hasLeast={isCharge} />
       {metals.length < MOST_CHARGE_METALS ? (
         <Columns least={180}>
           <Button label="Add scrap or material" icon={Plus} onPress={() => setPicking(true)} />
