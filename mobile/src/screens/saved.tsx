@@ -43,10 +43,10 @@ export default function SavedScreen(): ReactNode {
   return (
     <Page title="Saved" subtitle={shown.length === all.length ? total : `${shown.length} of ${total}`}>
       <View className="w-full max-w-[800px] flex-1 gap-3 self-center pt-3">
-        <View className="px-4">
+        <View className="gap-3 px-4">
           <SearchBox label="Search by name or material" value={query} onChangeText={setQuery} />
+          <SavedFilters calculations={all} filter={filter} onChange={setFilter} />
         </View>
-        <SavedFilters calculations={all} filter={filter} onChange={setFilter} />
         <View className="flex-1 border-t border-hairline">
           {shown.length > 0 ? (
             <SavedList calculations={shown} question={JSON.stringify([settledQuery, filter])} onMore={setChosen} />

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/patterns/confirm-sheet';
-import { Field } from '@/components/patterns/field';
+import { NameField } from '@/components/patterns/name-field';
 import { Row } from '@/components/patterns/row';
 import { Sheet } from '@/components/patterns/sheet';
 import { Button } from '@/components/ui/button';
@@ -31,15 +31,7 @@ function RenameForm({ opened, onClose }: Props): ReactNode {
 
   return (
     <>
-      <Field
-        label="Name"
-        value={name}
-        onChangeText={setName}
-        error={error}
-        selectTextOnFocus
-        enterKeyHint="done"
-        onSubmitEditing={() => void rename()}
-      />
+      <NameField value={name} onChangeText={setName} error={error} onSubmitEditing={() => void rename()} />
       <Button label="Rename" variant="primary" onPress={() => void rename()} />
     </>
   );

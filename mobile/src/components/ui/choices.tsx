@@ -11,10 +11,12 @@ interface Props<T> {
   onChange: (value: T) => void;
   /** One row that scrolls sideways, in place of rows that share the width. */
   scroll?: boolean;
+  /** What scrolls ahead of the options. */
+  leading?: ReactNode;
 }
 
 /** Exactly one of a few options. */
-export function Choices<T>({ label, options, value, onChange, scroll }: Props<T>): ReactNode {
+export function Choices<T>({ label, options, value, onChange, scroll, leading }: Props<T>): ReactNode {
   const chips = (
     <View role="radiogroup" aria-label={label} className={cx('flex-row gap-2', !scroll && 'flex-wrap')}>
       {options.map((option) => (
@@ -37,6 +39,7 @@ export function Choices<T>({ label, options, value, onChange, scroll }: Props<T>
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
     >
+      {leading}
       {chips}
     </ScrollView>
   );

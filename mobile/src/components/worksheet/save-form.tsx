@@ -2,7 +2,7 @@ import { toSavedForm } from '@billetwise/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { Columns } from '@/components/patterns/columns';
-import { Field } from '@/components/patterns/field';
+import { NameField } from '@/components/patterns/name-field';
 import { Button } from '@/components/ui/button';
 import { useWorksheet } from '@/hooks/use-worksheet';
 import type { Opened } from '@/lib/store';
@@ -35,19 +35,16 @@ export function SaveForm({ suggestedName, original, onSaved }: Props): ReactNode
       return setError(result.message);
     }
     sheet.markSaved(result.opened);
-    toast.success(`${over ? 'Updated' : 'Saved'} “${fields.name}”`);
+    toast.success(`${over ? 'Updated' : 'Saved'} “${result.opened.name}”`);
     onSaved();
   }
 
   return (
     <>
-      <Field
-        label="Name"
+      <NameField
         value={name}
         onChangeText={setName}
         error={error}
-        selectTextOnFocus
-        enterKeyHint="done"
         onSubmitEditing={() => void (original ?? save(undefined))}
       />
       {original ? (

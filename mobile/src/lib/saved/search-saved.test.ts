@@ -4,7 +4,7 @@ import { searchSaved } from './search-saved';
 const SAVED = [
   { name: 'Die-12', inputs: { material: { name: 'CW614N' } } },
   { name: 'Flat 40 × 12.5', inputs: { material: { name: 'Brass' } } },
-  { name: 'Heat (night)', inputs: { material: null } },
+  { name: 'Heat (night)', inputs: { material: null, setup: { inputs: { material: { name: 'C36000' } } } } },
 ];
 
 test.each([
@@ -13,6 +13,7 @@ test.each([
   ['614 die', ['Die-12']],
   ['१२', ['Die-12', 'Flat 40 × 12.5']],
   ['40x12,5', ['Flat 40 × 12.5']],
+  ['c360', ['Heat (night)']],
   ['(', ['Heat (night)']],
   ['die brass', []],
 ])('%j finds %j', (query, names) => {

@@ -13,11 +13,18 @@ function squeeze(text: string): string {
     .replace(/×/g, 'x');
 }
 
+/** Its own material, and those of the calculations that it links. */
+function materialNames(inputs: object): string[] {
+  return Object.entries(inputs).flatMap(([field, value]: [string, { name?: unknown; inputs?: object } | null]) => {
+    if (field === 'material' && typeof value?.name === 'string') return value.name;
+    return value?.inputs ? materialNames(value.inputs) : [];
+  });
+}
+
 function searchText(calculation: Searchable): string {
   let text = searchTexts.get(calculation);
   if (text === undefined) {
-    const material = calculation.inputs.material as { name?: unknown } | null | undefined;
-    text = `${squeeze(calculation.name)} ${typeof material?.name === 'string' ? squeeze(material.name) : ''}`;
+    text = [calculation.name, ...materialNames(calculation.inputs)].map(squeeze).join(' ');
     searchTexts.set(calculation, text);
   }
   return text;
