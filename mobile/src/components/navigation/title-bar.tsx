@@ -35,7 +35,7 @@ export function TitleBar({ title, subtitle, actions }: TitleBarProps): ReactNode
     <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end border-b border-hairline py-1 pl-1 pr-2">
       <WayOut />
       <View className="grow px-1" style={{ flexBasis: useTextWidth(100) }}>
-        <Text role="heading" aria-level={1} variant="heading" numberOfLines={subtitle ? 1 : 2}>
+        <Text role="heading" aria-level={1} variant={subtitle ? 'strong' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -57,6 +57,8 @@ function SheetFrame({ title, onClose, tall, children }: Props): ReactNode {
         snapPoints={tall ? TALL : undefined}
         enableDynamicSizing={!tall}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         onClose={onClose}
         animationConfigs={SLIDE}
         topInset={insets.top + 8}

@@ -49,7 +49,7 @@ export function Input({
         cursorColor={colors.action}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={cx(
-          'w-0 flex-1 px-3 py-2 text-field text-ink web:outline-none',
+          'w-0 flex-1 px-3 py-2 text-field text-ink web:scroll-my-12 web:outline-none',
           mono ? 'font-mono' : 'font-sans',
           props.multiline ? 'max-h-60 min-h-28' : 'min-h-11',
         )}
