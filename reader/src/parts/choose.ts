@@ -7,9 +7,8 @@ import { isLikely, isProven } from './proof';
 import { type Envelope, findEnvelope } from './stock';
 import type { View } from './view';
 
-/** An end view settles the shape, so it outweighs the third size of a block and any reading of one view alone. */
-const KIND_MERITS: Record<Layout['kind'], number> = { turned: 1.6, block: 0.3, lone: 0 };
-const IN_LINE_MERIT = 0.4;
+/** An end view in line settles the shape, so it outweighs the third size of a block and any one view alone. */
+const IN_LINE_MERITS: Record<Layout['kind'], number> = { turned: 2, block: 0.7, lone: 0 };
 /** A different answer with this share of the best one's merit leaves the drawing unread. */
 const RIVAL = 0.9;
 const SAME_SIZE = 1.02;
@@ -21,7 +20,7 @@ export interface Answer {
 }
 
 const merit = ({ measured: { score, kind, isInLine } }: Answer): number =>
-  score + KIND_MERITS[kind] + (isInLine ? IN_LINE_MERIT : 0);
+  score + (isInLine ? IN_LINE_MERITS[kind] : 0);
 
 function areSame(a: Envelope, b: Envelope): boolean {
   return (

@@ -12,9 +12,9 @@ import type { Annotations } from './annotations';
 const SHORTEST_ARROW = 0.6;
 
 /** The line just behind each arrowhead. An ordinate has one head only, so it never counts as a dimension line. */
-export function findShafts({ lines, bare, textPx }: Annotations): Stretch[] {
+export function findShafts({ lines, linework, textPx }: Annotations): Stretch[] {
   return AXES.flatMap((axis) => {
-    const ink = axis === 'x' ? bare.ink : transpose(bare.ink);
+    const ink = axis === 'x' ? linework.ink : transpose(linework.ink);
     return lines[axis].flatMap((line) =>
       findStops(ink, line, textPx).flatMap(({ position, arrowBefore, arrowAfter }) =>
         [-arrowBefore, arrowAfter]

@@ -61,13 +61,13 @@ function toView({ faces, members, box }: Body, page: Page, isHollowed: boolean):
 /** The silhouettes on the sheet. One view may be offered several times, with more or less of what is drawn onto it. */
 export function findViews(annotations: Annotations): View[] {
   const shafts = findShafts(annotations);
-  const tilings = renderings(annotations.bare).map(findFaces);
+  const tilings = renderings(annotations.linework).map(findFaces);
   const bodies = largestDistinct(
     tilings.flatMap((faces) =>
       findCuttings(faces, shafts, annotations).flatMap((air) => findBodies(faces, air, annotations)),
     ),
   );
-  const trace = (body: Body): View => toView(body, annotations.bare, body.faces !== tilings[0]);
+  const trace = (body: Body): View => toView(body, annotations.linework, body.faces !== tilings[0]);
   const traced = bodies.map(trace);
 
   // Views in line are equally wide, so what hangs on one outside its neighbour's band is not the part.

@@ -1,13 +1,13 @@
 import { boxAround, boxGap } from '../raster/box';
 import { bestOf, ratio } from '../raster/statistics';
-import { endPoints, extentOf, isMarked, lengthOf, type Span } from '../scale/span';
+import { endPoints, extentOf, isMarked, lengthOf, type Stretch } from '../scale/span';
 import type { PrintedNumber } from '../text/numbers';
 import type { Annotations } from './annotations';
 import { isRound, REACH, spansOver } from './clues';
 import { CORNERS_PER_FLAT } from './end-view';
 import type { Measured } from './measure';
 import type { Envelope } from './stock';
-import { areApart, isWithin, leewayPx, overhangs, spansView, type View } from './view';
+import { areApart, holds, isWithin, leewayPx, overhangs, spansView, type View } from './view';
 
 /** A size may pass the envelope by this much, for rounding and tolerances. */
 const OVERSIZE = 1.02;
@@ -22,7 +22,7 @@ export interface Claim extends Measured, Annotations {
   allViews: View[];
 }
 
-const gapBetween = (view: View, span: Span): number => boxGap(view.box, boxAround(endPoints(span)));
+const gapBetween = (view: View, span: Stretch): number => boxGap(view.box, boxAround(endPoints(span)));
 
 /** A dimension that starts on a view and ends off it means that some of the part was lost in tracing. */
 function runsPast({ views, allViews, matches, strong, textPx }: Claim): boolean {
@@ -35,6 +35,20 @@ function runsPast({ views, allViews, matches, strong, textPx }: Claim): boolean 
     const [least, most] = overhangs(extentOf(view.box, span.axis), span).sort((a, b) => a - b);
     return matches.some((match) => match.span === span) ? most <= lengthOf(span) + leeway : Math.abs(least) <= leeway;
   });
+}
+
+/** Paper fenced in by dimensions is never dimensioned itself. If a larger tracing is, read or not, it is the true view. */
+function isInsideView({ views, allViews, dimensionLines, textPx }: Claim): boolean {
+  return views.some((view) =>
+    allViews
+      .filter((outer) => holds(outer, view))
+      .some((outer) =>
+        dimensionLines.some((line) => {
+          const gap = gapBetween(outer, line);
+          return spansView(outer, line) && !isWithin(view, line) && gap > textPx / 2 && gap <= REACH * textPx;
+        }),
+      ),
+  );
 }
 
 /** A clearly printed size that the envelope cannot hold means that the views are a detail, or are broken short. */
@@ -63,7 +77,7 @@ function isContradicted({ overalls, sizes, strong, numbers, witnesses }: Claim):
 }
 
 /** A leader may have been taken for the circle next to its own. The view's longest dimension then just misses. */
-function missesScale({ views, strong, witnesses, scale, bare }: Claim): boolean {
+function missesScale({ views, strong, witnesses, scale, linework }: Claim): boolean {
   const telling = strong.filter(
     (span) =>
       lengthOf(span) >= TELLING_PX &&
@@ -71,8 +85,14 @@ function missesScale({ views, strong, witnesses, scale, bare }: Claim): boolean 
       ratio(span.number.value / lengthOf(span), scale) < NEAR_MISS,
   );
   const longest = bestOf(telling, lengthOf);
-  return !bare.isPhoto && longest !== undefined && !witnesses.has(longest.number);
+  return !linework.isPhoto && longest !== undefined && !witnesses.has(longest.number);
 }
 
 /** Any one of these shows that a layout is not the whole part at its true scale. */
-export const OBJECTIONS: ((claim: Claim) => boolean)[] = [runsPast, isOutgrown, isContradicted, missesScale];
+export const OBJECTIONS: ((claim: Claim) => boolean)[] = [
+  runsPast,
+  isInsideView,
+  isOutgrown,
+  isContradicted,
+  missesScale,
+];

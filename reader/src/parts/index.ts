@@ -19,9 +19,9 @@ const MOST_INK_NEARBY = 0.25;
 const PAPER_LEVEL = 235;
 
 /** Glints on metal can pass for digits and arrows, but they do not stand on bare paper. */
-function isDimensioned({ strong, bare }: Annotations): boolean {
+function isDimensioned({ strong, linework }: Annotations): boolean {
   const isOnPaper = ({ box, heightPx }: Word): boolean =>
-    levelAtShare(crop(bare.grey, growBox(box, Math.round(heightPx)), WHITE), MOST_INK_NEARBY) >= PAPER_LEVEL;
+    levelAtShare(crop(linework.grey, growBox(box, Math.round(heightPx)), WHITE), MOST_INK_NEARBY) >= PAPER_LEVEL;
   return strong.some(({ number }) => number.isSure && isOnPaper(number.word));
 }
 

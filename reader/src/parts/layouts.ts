@@ -1,5 +1,6 @@
 import { profileAlong } from '../photos/profile';
-import { boxArea } from '../raster/box';
+import { boxArea, growBox, shareInside } from '../raster/box';
+import { ratio } from '../raster/statistics';
 import { AXES, type Axis, extentOf, otherAxis } from '../scale/span';
 import { HALF_STROKE_PX } from './bodies';
 import type { EndView } from './end-view';
@@ -7,6 +8,8 @@ import { areAlike, areApart, areSameSize, isBoxy, sizeAlong, spansView, type Vie
 
 /** A view of a turned part is mirrored in its axis to within this share of its width, flats and keyways included. */
 const MOST_LOPSIDED = 0.02;
+/** The bounds of a hexagon seen 25 degrees off square. */
+const MOST_SQUASHED = 1.3;
 /** A silhouette with less than this share of a view's bounds is a hole or a pocket in it, and not another tracing. */
 const FEATURE_SHARE = 0.25;
 
@@ -39,6 +42,16 @@ function overallOf(axis: Axis, ...views: View[]): Overall {
   return { px: sizeAlong(views[0], axis), shownIn: views.map((view) => ({ view, axis })), isShared: views.length > 1 };
 }
 
+const mirrorAxes = ({ outline }: View): Axis[] =>
+  AXES.filter((axis) => profileAlong(outline, axis === 'x' ? 0 : 90).lopsidedness <= MOST_LOPSIDED);
+
+/** A circle or a hexagon that a slanting photo has squashed. */
+const mayBeEnd = (view: View): boolean =>
+  !isBoxy(view) && ratio(sizeAlong(view, 'x'), sizeAlong(view, 'y')) <= MOST_SQUASHED && mirrorAxes(view).length > 0;
+
+const isHoleIn = (face: View, hole: View): boolean =>
+  shareInside(growBox(hole.box, HALF_STROKE_PX), face.box) > 0.999 && isBoxy(face);
+
 function turnedLayouts(side: View, end: NonNullable<Overall['end']>): Layout[] {
   return AXES.filter((across) => areAlike(sizeAlong(side, across), sizeAlong(end.view, across))).map((across) => {
     const places = [{ view: side, axis: across }, ...AXES.map((axis) => ({ view: end.view, axis }))];
@@ -53,7 +66,7 @@ function turnedLayouts(side: View, end: NonNullable<Overall['end']>): Layout[] {
 
 function blockLayouts(a: View, b: View): Layout[] {
   // Two like views, such as a side and its section, do not show whether the part is square or round.
-  const isBlock = (): boolean => !areSameSize(a, b) && [a, b].some(isBoxy);
+  const isBlock = (): boolean => !areSameSize(a, b) && [a, b].some(isBoxy) && ![a, b].some(mayBeEnd);
   return AXES.filter((shared) => spansView(a, extentOf(b.box, shared)) && isBlock()).map((shared) => ({
     kind: 'block',
     views: [a, b],
@@ -63,14 +76,12 @@ function blockLayouts(a: View, b: View): Layout[] {
 }
 
 function loneLayouts(view: View): Layout[] {
-  return AXES.filter((axis) => profileAlong(view.outline, axis === 'x' ? 0 : 90).lopsidedness <= MOST_LOPSIDED).map(
-    (axis) => ({
-      kind: 'lone',
-      views: [view],
-      overalls: [overallOf(axis, view), { ...overallOf(otherAxis(axis), view), isAcross: true }],
-      isInLine: false,
-    }),
-  );
+  return mirrorAxes(view).map((axis) => ({
+    kind: 'lone',
+    views: [view],
+    overalls: [overallOf(axis, view), { ...overallOf(otherAxis(axis), view), isAcross: true }],
+    isInLine: false,
+  }));
 }
 
 /** Adds what the other silhouettes say. A size may be printed on a third view, known by its having two of the sizes. */
@@ -101,7 +112,11 @@ export function findLayouts(views: View[]): Layout[] {
   const ends = views.flatMap((view) => (view.end ? { ...view.end, view } : []));
   const sides = views.filter((view) => !view.end);
   const layouts = sides.flatMap((side, i) => [
-    ...ends.filter((end) => areApart(end.view, side)).flatMap((end) => turnedLayouts(side, end)),
+    ...ends
+      .filter(
+        (end) => areApart(end.view, side) && !sides.some((face) => areApart(face, side) && isHoleIn(face, end.view)),
+      )
+      .flatMap((end) => turnedLayouts(side, end)),
     ...sides
       .slice(i + 1)
       .filter((other) => areApart(other, side))

@@ -70,9 +70,9 @@ function roundingPx({ number, span, px }: Clue, proposer: Clue): number {
   return isRounded && proposer.px >= FAR_LONGER * px ? proposer.px / proposer.value / 2 : 0;
 }
 
-function measureAt(proposer: Clue, layout: Layout, clues: Clue[][], { spans, bare }: Annotations): Measured {
+function measureAt(proposer: Clue, layout: Layout, clues: Clue[][], { spans, linework }: Annotations): Measured {
   const scale = proposer.value / proposer.px;
-  const share = FITS_SHARE[bare.isPhoto ? 'photo' : 'flat'];
+  const share = FITS_SHARE[linework.isPhoto ? 'photo' : 'flat'];
   const miss = (clue: Clue): number =>
     Math.abs(clue.value / scale - clue.px) / Math.max(share * clue.px + FITS_PX, roundingPx(clue, proposer));
   const { matches } = countVotes(spans, { x: scale, y: scale });

@@ -6,7 +6,9 @@ import { isBoxy } from './view';
 const LEAST_EVIDENCE = 1.04;
 
 /** Whether every size is printed, or is the sum of printed sizes, and the numbers bear one another out. */
-export function isProven({ witnesses, sizes, isInLine }: Measured): boolean {
+export function isProven({ kind, witnesses, sizes, isInLine }: Measured): boolean {
+  // One number may give both sides of a square, but not a length and a diameter.
+  if (kind !== 'block' && sizes[0].clue?.number === sizes[1].clue?.number) return false;
   const isAnchored = isInLine || sizes.some(({ clue }) => clue?.span?.isStrong);
   return (
     isAnchored &&

@@ -2,14 +2,16 @@ import type { ComponentResult } from '@billetwise/core';
 import { boxCentre } from '../raster/box';
 import { AXES, middleOf, type Span } from '../scale/span';
 import type { Annotations } from './annotations';
-import { isRound } from './clues';
+import { isPlain, isRound } from './clues';
 import type { Measured } from './measure';
-import { areApart, areSameSize, leewayPx, sizeAlong, type View } from './view';
+import { areApart, areSameSize, isBoxy, leewayPx, sizeAlong, spansView, type View } from './view';
 
 export type Envelope = Pick<ComponentResult, 'stockShape' | 'size' | 'thickness' | 'length'>;
 
 /** Notes that say a part is not round, though a view from its side looks so. */
 const NOT_ROUND = /hex|a\/?f\b|\bsw|flats|\bsq|□|thk|thick|\bt\s?=/i;
+/** A plain, bored part this many times as long as it is wide is round. A shorter stretch with no sign may be a hex. */
+const TUBE_LENGTH = 2;
 /** Two edges of a block within this share are one size. */
 const SQUARE = 0.005;
 
@@ -21,6 +23,12 @@ function asBlock(edges: number[]): Envelope {
   if (length - size <= SQUARE * size && thickness >= size / 4)
     return { stockShape: 'square', size: length, length: thickness };
   return { stockShape: 'flat', size, thickness, length };
+}
+
+/** A circle that is out of line with the side view may be a logo or a balloon, unless the size is signed or drawn on it. */
+function endShape({ views: [, view], sizes: [, { clue }], isInLine }: Measured): 'round' | 'hex' | undefined {
+  const isOwn = isInLine || (clue && (!isPlain(clue.number) || (clue.span && spansView(view, clue.span))));
+  return isOwn ? view.end?.stockShape : undefined;
 }
 
 /** With no end view, only a sign on a size tells round from hex, square or flat. */
@@ -43,13 +51,16 @@ function loneShape(
   const isCentred = (span: Span): boolean =>
     span.axis === axis && Math.abs(middleOf(span) - boxCentre(view.box)[axis]) <= leewayPx(overalls[1].px);
   const hasDiameter = matches.some(({ span }) => isRound(span.number) && isCentred(span));
-  return hasDiameter && others.length === 0 && !words.some(({ text }) => NOT_ROUND.test(text)) ? 'round' : undefined;
+  const isTube = isBoxy(view) && overalls[0].px >= TUBE_LENGTH * overalls[1].px;
+  return hasDiameter && isTube && others.length === 0 && !words.some(({ text }) => NOT_ROUND.test(text))
+    ? 'round'
+    : undefined;
 }
 
 /** In the drawing's unit. Undefined when the views do not show the stock's shape. */
 export function findEnvelope(measured: Measured, annotations: Annotations, views: View[]): Envelope | undefined {
   const values = measured.sizes.map(({ value }) => value);
   if (measured.kind === 'block') return asBlock(values);
-  const stockShape = measured.overalls[1].end?.stockShape ?? loneShape(measured, annotations, views);
+  const stockShape = measured.kind === 'turned' ? endShape(measured) : loneShape(measured, annotations, views);
   return stockShape && { stockShape, size: values[1], length: values[0] };
 }

@@ -29,9 +29,9 @@ function boxOf({ overalls, sizes }: Measured, length: number, page: Page): Compo
 }
 
 /** Millimetres need proven sizes in a known unit. Anything less is given in pixels, for the user to scale. */
-export function toResult({ measured, envelope, isProven }: Answer, { words, bare }: Annotations): ComponentResult {
+export function toResult({ measured, envelope, isProven }: Answer, { words, linework }: Annotations): ComponentResult {
   const { unit, mmPerUnit, isKnown } = findUnit([...measured.witnesses.keys()], words);
-  const box = boxOf(measured, envelope.length, bare);
+  const box = boxOf(measured, envelope.length, linework);
   const isScaled = isProven && isKnown;
   const convert = (value: number): number =>
     roundTo(value * (isScaled ? mmPerUnit : box.lengthPx / envelope.length), 4);
@@ -44,7 +44,7 @@ export function toResult({ measured, envelope, isProven }: Answer, { words, bare
     thickness: envelope.thickness && convert(envelope.thickness),
     length: convert(envelope.length),
     box,
-    image: bare.image,
+    image: linework.image,
     confidence: isProven ? CONFIDENCE.proven : CONFIDENCE.likely,
   };
 }
