@@ -14,7 +14,6 @@ export default {
     colors: { ...colors, transparent: 'transparent' },
     spacing: { ...spacing, px: '1px' },
     borderRadius: { none: '0px', control: '4px', panel: '6px', full: '9999px' },
-    fontFamily: Object.fromEntries(Object.entries(fonts).map(([name, face]) => [name, [face]])),
     fontSize: {
       label: type(11, 16),
       small: type(12, 16),
@@ -22,6 +21,12 @@ export default {
       field: type(16, 22),
       title: type(20, 26),
       figure: type(28, 34),
+    },
+    // On phones the preset extends the theme with system fonts, and with a width that `border-hairline` would set on
+    // all four sides. Only another extension overrides those.
+    extend: {
+      fontFamily: Object.fromEntries(Object.entries(fonts).map(([name, face]) => [name, [face]])),
+      borderWidth: { hairline: undefined as never },
     },
   },
 } satisfies Config;
