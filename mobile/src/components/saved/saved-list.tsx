@@ -1,17 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Star from 'lucide-react-native/icons/star';
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { memo, useCallback, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { SearchedList } from '@/components/patterns/searched-list';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Opened, SavedCalculation } from '@/lib/store';
 import { colors } from '@/lib/theme';
 import { useCalculationStore } from '@/providers/records';
 import { report } from './report';
 import { SavedRow } from './saved-row';
-
-/** By default FlashList holds the old first row in place, which would hide a new save above it. */
-const SHOW_NEW_ROWS = { disabled: true };
 
 const keyOf = ({ id }: SavedCalculation): string => id;
 
@@ -63,21 +60,9 @@ interface Props extends Pick<ItemProps, 'onMore'> {
 }
 
 export const SavedList = memo(function SavedList({ calculations, question, onMore }: Props): ReactNode {
-  const list = useRef<FlashListRef<SavedCalculation>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
   const renderItem = useCallback(
     ({ item }: { item: SavedCalculation }) => <Item calculation={item} onMore={onMore} />,
     [onMore],
   );
-  return (
-    <FlashList
-      ref={list}
-      data={calculations}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={SHOW_NEW_ROWS}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-    />
-  );
+  return <SearchedList query={question} data={calculations} keyExtractor={keyOf} renderItem={renderItem} />;
 });
