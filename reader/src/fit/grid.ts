@@ -1,11 +1,11 @@
 import { solve } from 'ml-matrix';
 import { ratio, sumOf } from '../raster/statistics';
-import { AXES, type Axis, type Extent, lengthOf } from '../scale/span';
+import { AXES, type Axis, type Extent, lengthOf, perAxis } from '../scale/span';
 import type { Scale } from '../scale/vote';
-import type { Levels } from './levels';
+import { type Levels, middlesOf, nearestLevel } from './levels';
 
-/** An extent of the page with the size that is printed for it. */
-export type Size = Extent & { value: number };
+/** An extent of the page with the size that is printed for it. One that is not firm may be a chance match. */
+export type Size = Extent & { value: number; isFirm: boolean };
 
 /** Two extents whose sizes are in a fixed ratio, as a circle's width and height are. */
 export interface Tie {
@@ -18,17 +18,32 @@ export interface Tie {
 export type Ruler = (axis: Axis, position: number) => number;
 
 /** How hard each kind of rule pulls. Each gives way almost wholly to the one before it. */
-const PULL = { printed: 1e4, tied: 1e3, mirrored: 100, alike: 10, drawn: 1 };
+const PULL = { firm: 1e4, tied: 2e3, matched: 400, mirrored: 100, alike: 10, drawn: 1 };
 /** Gaps drawn alike to within this are meant to be equal. */
 const ALIKE_PX = 1.6;
 const ALIKE_SHARE = 0.012;
+
+/** A dimensioned corner moves as an edge does. A centre line stays midway between its edges. */
+function withEnds(edges: number[], sizes: Size[]): number[] {
+  const middles = middlesOf(edges);
+  const all = [...edges];
+  for (const end of sizes.flatMap(({ from, to }) => [from, to]))
+    if (nearestLevel([...all, ...middles], end, ALIKE_PX) === undefined) all.push(end);
+  return all.sort((a, b) => a - b);
+}
 
 /**
  * Spaces an outline's edges so that the printed sizes hold. The unknowns are the gaps between neighbouring edges:
  * those drawn alike stay alike, as a wall dimensioned once does, and the rest keep their drawn size.
  * `doubt` stretches the drawn sizes unevenly, to show how much depends on them.
  */
-export function solveGrid({ edges }: Levels, sizes: Size[], ties: Tie[], scale: Scale, doubt = 0): Ruler {
+export function solveGrid(levels: Levels, sizes: Size[], ties: Tie[], scale: Scale, doubt = 0): Ruler {
+  const edges = perAxis((axis) =>
+    withEnds(
+      levels.edges[axis],
+      sizes.filter((size) => size.axis === axis),
+    ),
+  );
   const gaps = AXES.flatMap((axis) =>
     edges[axis].slice(1).map((to, i): Extent => ({ axis, from: edges[axis][i], to })),
   );
@@ -52,7 +67,7 @@ export function solveGrid({ edges }: Levels, sizes: Size[], ties: Tie[], scale: 
     );
   };
 
-  for (const size of sizes) pull(PULL.printed, shares(size), size.value);
+  for (const size of sizes) pull(size.isFirm ? PULL.firm : PULL.matched, shares(size), size.value);
   for (const fixed of ties) tie(PULL.tied, fixed);
   gaps.forEach((first, i) => {
     // A long gap takes up more of any misfit than a short one.

@@ -66,6 +66,11 @@ export function nearestLevel(levels: readonly number[], position: number, within
   );
 }
 
+/** Where centre lines run: through the whole outline, and through each wall or gap. */
+export function middlesOf(edges: number[]): number[] {
+  return edges.map((edge, i) => (edge + edges[(i + 1) % edges.length]) / 2);
+}
+
 /** `known` are the extents of circles and standard shapes, which are measured better than any one edge. */
 export function findLevels(contours: Contours, known: Extent[]): Levels {
   const rings = ringsOf(contours).map((ring) => ({

@@ -89,7 +89,7 @@ function follows(traced: Ring, model: Ring, closePx: number): boolean {
 }
 
 /** A ring's bounds without the nicks that stand proud of it. */
-function trueBox(outline: Ring): Box {
+export function trueBox(outline: Ring): Box {
   const alone = { outline, holes: [] };
   const { x, y } = findLevels(alone, []).edges;
   return findCircles(alone)[0] ?? { left: x[0], top: y[0], right: x[x.length - 1], bottom: y[y.length - 1] };

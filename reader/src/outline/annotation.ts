@@ -1,7 +1,7 @@
 import type { Point } from '@billetwise/core';
 import { boxArea, boxCentre, shareInside, touchesEdge } from '../raster/box';
 import { Groups } from '../raster/groups';
-import { blank, type Mask } from '../raster/raster';
+import { blank, type Raster } from '../raster/raster';
 import { levelAt } from '../scale/lines';
 import { AXES, pointAt, type Stretch } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
@@ -50,24 +50,32 @@ export function cutThrough(faces: Faces, dimensionLines: Stretch[], numbers: Pri
   return groups;
 }
 
-/** The straight lines that end in the open, as extension lines, centre lines and axes do. */
-export function looseLines(faces: Faces, groups: Groups, lines: Dimensioning['lines']): Mask {
-  const mask = blank(faces);
+/** What a straight line's ends say of it. Most pixels are on no line that says anything, and are 0. */
+export const [LOOSE, CORNERED] = [1, 2];
+
+/** Extension lines, centre lines and axes end in the open. An outline's edges end in corners. */
+export function markLineEnds(faces: Faces, groups: Groups, lines: Dimensioning['lines']): Raster {
+  const marks = blank(faces);
   for (const axis of AXES) {
     for (const line of lines[axis]) {
+      const { from, to, thicknessPx } = line;
       const at = (along: number, aside: number): Point => pointAt(axis, along, levelAt(line, along) + aside);
-      const groupAt = (along: number, side: number): number =>
-        groups.rootOf(faceAt(faces, at(along, side * (line.thicknessPx / 2 + 2))));
+      const sides = (along: number): number[] =>
+        [1, -1].map((side) => groups.rootOf(faceAt(faces, at(along, side * (thicknessPx / 2 + 2)))));
+      const isCorner = (within: number, beyond: number): boolean =>
+        new Set(sides(beyond)).size === 1 && sides(within).includes(sides(beyond)[0]);
       let loosePx = 0;
-      for (let along = line.from + line.thicknessPx; along < line.to - line.thicknessPx; along++)
-        if (groupAt(along, 1) === groupAt(along, -1)) loosePx++;
-      for (let along = line.from; loosePx >= LEAST_LOOSE_PX && along < line.to; along++) {
+      for (let along = from + thicknessPx; along < to - thicknessPx && loosePx < LEAST_LOOSE_PX; along++)
+        loosePx += Number(new Set(sides(along)).size === 1);
+      const isCornered = isCorner(from + 2 * thicknessPx, from - 2) || isCorner(to - 2 * thicknessPx, to + 2);
+      const mark = loosePx >= LEAST_LOOSE_PX ? LOOSE : isCornered ? CORNERED : 0;
+      for (let along = from; mark && along < to; along++) {
         for (let aside = -2; aside <= 2; aside++) {
           const { x, y } = at(along, aside);
-          mask.data[Math.floor(y) * mask.width + Math.floor(x)] = 1;
+          marks.data[Math.floor(y) * marks.width + Math.floor(x)] = mark;
         }
       }
     }
   }
-  return mask;
+  return marks;
 }

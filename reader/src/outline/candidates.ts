@@ -1,14 +1,14 @@
 import type { Page } from '../page/page';
-import { THICKEST_STROKE_PX } from '../scale/lines';
+
 import type { Dimensioning } from '../scale/spans';
 import type { PrintedNumber } from '../text/numbers';
 import type { Candidate } from './candidate';
-import { bodiesOf, bodyCandidate, findFaces } from './faces';
+import { largestBodies, bodyCandidate, findFaces } from './faces';
 import { withoutFatInk } from './fat-ink';
 import { hatchedFaces } from './hatched';
 import { outlinedBodies } from './outlined';
 import { solidCandidates } from './solid';
-import { isPenLine } from './pen-line';
+import { isPenLine, widestPenPx } from './pen-line';
 import { tintedCandidates } from './tinted';
 
 /** Bounds the time on a crowded sheet. */
@@ -21,9 +21,9 @@ export function findCandidates(page: Page, dimensioning: Dimensioning, numbers: 
   return [
     ...solidCandidates(page, thinPx, textPx)
       .filter((candidate) => !isPenLine(candidate, dimensioning))
-      .map((solid) => withoutFatInk(solid, dimensioning)),
+      .map((solid) => (page.isPhoto ? solid : withoutFatInk(solid, dimensioning))),
     ...tintedCandidates(page, textPx),
-    ...bodiesOf(faces, hatchedFaces(faces), dimensioning).flatMap((body) =>
+    ...largestBodies(faces, hatchedFaces(faces), dimensioning).flatMap((body) =>
       bodyCandidate('hatched', page, faces, body, textPx),
     ),
     ...outlinedBodies(page.ink, faces, dimensioning, numbers)
@@ -31,6 +31,6 @@ export function findCandidates(page: Page, dimensioning: Dimensioning, numbers: 
       .flatMap(({ body, strayPx }) =>
         bodyCandidate('outlined', page, faces, body, textPx).map((one) => ({ ...one, strayPx })),
       )
-      .filter(({ strokePx }) => strokePx <= 1.5 * THICKEST_STROKE_PX),
+      .filter(({ strokePx }) => strokePx <= widestPenPx(thinPx)),
   ];
 }

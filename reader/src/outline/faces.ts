@@ -77,8 +77,8 @@ export function faceAt({ width, labels }: Faces, { x, y }: Point): number {
   return labels[Math.floor(y) * width + Math.floor(x)] ?? 0;
 }
 
-/** The largest connected bodies that these faces form. */
-export function bodiesOf(faces: Faces, metal: ReadonlySet<number>, { textPx, thinPx }: Dimensioning): Component[][] {
+/** The connected bodies that these faces form. */
+export function bodiesOf(faces: Faces, metal: ReadonlySet<number>, thinPx: number): Component[][] {
   const pens: number[] = [];
   for (const { between, widthPx } of faces.borders.toSorted((a, b) => a.points.length - b.points.length))
     for (const face of between) pens[face] = widthPx;
@@ -90,10 +90,18 @@ export function bodiesOf(faces: Faces, metal: ReadonlySet<number>, { textPx, thi
     )
       joined.join(...between);
   }
-  const bodies = joined.split(
+  return joined.split(
     faces.components.filter(({ label }) => metal.has(label)),
     ({ label }) => label,
   );
+}
+
+export function largestBodies(
+  faces: Faces,
+  metal: ReadonlySet<number>,
+  { textPx, thinPx }: Dimensioning,
+): Component[][] {
+  const bodies = bodiesOf(faces, metal, thinPx);
   return largestPieces(
     bodies.map((body) => ({ body, box: joinBoxes(body.map(({ box }) => box)) })),
     textPx,

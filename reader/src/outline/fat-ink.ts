@@ -1,3 +1,4 @@
+import { trueBox } from '../fit/standard';
 import { inset } from '../fit/tidy';
 import { growBox } from '../raster/box';
 import { median } from '../raster/statistics';
@@ -17,9 +18,10 @@ const MOST_PX = 3;
  */
 export function withoutFatInk(solid: Candidate, { spans }: Dimensioning): Candidate {
   const mostPx = Math.min(MOST_PX, MOST_WALL_SHARE * meanWallPx(solid.contours));
+  const box = trueBox(solid.contours.outline);
   const depths = spans
     .filter((span) => span.isStrong && isMarked(span))
-    .map((span) => [span.from - extentOf(solid.box, span.axis).from, extentOf(solid.box, span.axis).to - span.to])
+    .map((span) => [span.from - extentOf(box, span.axis).from, extentOf(box, span.axis).to - span.to])
     .filter((ends) => ends.every((end) => Math.abs(end) <= mostPx + 1))
     .map(([first, second]) => (first + second) / 2);
   const depthPx = Math.min(mostPx, -median(depths.map((depth) => -depth)));

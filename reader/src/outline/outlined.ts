@@ -1,19 +1,24 @@
 import type { Point } from '@billetwise/core';
-import { joinBoxes } from '../raster/box';
+import { growBox, joinBoxes } from '../raster/box';
 import type { Component } from '../raster/components';
 import { Groups } from '../raster/groups';
-import { type Mask, valueAt } from '../raster/raster';
+import { type Mask, type Raster, valueAt } from '../raster/raster';
 import { bestOf, sumOf } from '../raster/statistics';
 import { isMarked } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
 import type { PrintedNumber } from '../text/numbers';
-import { cutThrough, looseLines } from './annotation';
+import { CORNERED, cutThrough, LOOSE, markLineEnds } from './annotation';
 import { detailCircleBorders } from './detail-circle';
-import { bodiesOf, type Border, directionOf, type Faces } from './faces';
+import { largestBodies, type Border, directionOf, type Faces } from './faces';
 
 /** What a pixel of border says for metal on one side and air on the other. A bend is the outline's own mark. */
-const EVIDENCE = { bent: { firm: 1, loose: 0.35 }, straight: { firm: 0.25, loose: -0.1 } };
+const EVIDENCE = {
+  bent: { firm: 1, loose: 0.35 },
+  level: { firm: 0.3, loose: -0.1 },
+  sloping: { firm: 0.25, loose: 0 },
+};
 const OTHER_PEN = -1;
+const LEVEL_DEG = 3;
 /** An outline pen is at least this much heavier than the next lighter one. */
 const HEAVIER = 1.25;
 /** A shorter border is mostly junction, and shows no pen. */
@@ -40,8 +45,14 @@ function penLimits(borders: Border[]): number[] {
   ];
 }
 
+/** A sloping line may be a leader, whose loose end is not looked for. */
+function worthOf(angleDeg: number | undefined): typeof EVIDENCE.bent {
+  if (angleDeg === undefined) return EVIDENCE.bent;
+  return Math.abs((angleDeg % 90) - 45) > 45 - LEVEL_DEG ? EVIDENCE.level : EVIDENCE.sloping;
+}
+
 /** Borders that part the same two groups of faces are one line, bent or straight as a whole. */
-function evidenceOf(borders: Border[], groups: Groups, loose: Mask): number[] {
+function evidenceOf(borders: Border[], groups: Groups, marks: Raster): number[] {
   const keys = borders.map(({ between }) =>
     between
       .map((face) => groups.rootOf(face))
@@ -50,10 +61,12 @@ function evidenceOf(borders: Border[], groups: Groups, loose: Mask): number[] {
   );
   const lines: Record<string, Point[][]> = {};
   borders.forEach(({ points }, i) => (lines[keys[i]] ??= []).push(points));
-  const straight = new Set(Object.keys(lines).filter((key) => directionOf(lines[key].flat()) !== undefined));
+  const worths = new Map(Object.entries(lines).map(([key, pieces]) => [key, worthOf(directionOf(pieces.flat()))]));
   return borders.map(({ points }, i) => {
-    const worth = straight.has(keys[i]) ? EVIDENCE.straight : EVIDENCE.bent;
-    return sumOf(points, ({ x, y }) => (valueAt(loose, x, y) ? worth.loose : worth.firm));
+    const worth = worths.get(keys[i]) ?? EVIDENCE.bent;
+    const worthAt = (mark: number): number =>
+      mark === CORNERED ? EVIDENCE.bent.firm : mark === LOOSE ? worth.loose : worth.firm;
+    return sumOf(points, ({ x, y }) => worthAt(valueAt(marks, x, y)));
   });
 }
 
@@ -88,19 +101,21 @@ function metalFaces(faces: Faces, groups: Groups, evidence: number[]): Set<numbe
   return new Set([...links.keys()].filter((face) => isMetal[groups.rootOf(face)]));
 }
 
-/** The length of bent line, in the outline's own pen and within its bounds, that a body leaves out of its outline. */
-function strayLength(body: Component[], borders: Border[], loose: Mask): number {
+/** The length of line, in the outline's own pen and within its bounds, that a body leaves out of its outline. */
+function strayLength(body: Component[], borders: Border[], marks: Raster): number {
   const inside = new Set(body.map(({ label }) => label));
   const isEdge = ({ between: [a, b] }: Border): boolean => inside.has(a) !== inside.has(b);
   const pen = bestOf(borders.filter(isEdge), ({ points }) => points.length)?.weightPx ?? 0;
-  const { left, top, right, bottom } = joinBoxes(body.map(({ box }) => box));
-  const strays = borders.filter(
-    (border) => !isEdge(border) && border.angleDeg === undefined && border.weightPx > pen / HEAVIER,
-  );
+  const { left, top, right, bottom } = growBox(joinBoxes(body.map(({ box }) => box)), 2 * pen);
+  // A straight line across the metal only divides it into parts.
+  const isTelling = ({ angleDeg, between }: Border): boolean =>
+    angleDeg === undefined || (worthOf(angleDeg) === EVIDENCE.level && !inside.has(between[0]));
+  const strays = borders.filter((border) => !isEdge(border) && isTelling(border) && border.weightPx > pen / HEAVIER);
   return sumOf(
     strays,
     ({ points }) =>
-      points.filter(({ x, y }) => x > left && x < right && y > top && y < bottom && !valueAt(loose, x, y)).length,
+      points.filter(({ x, y }) => x > left && x < right && y > top && y < bottom && valueAt(marks, x, y) !== LOOSE)
+        .length,
   );
 }
 
@@ -118,8 +133,8 @@ export function outlinedBodies(
   // A bare bracket may be an edge with its length written beside it, and a barb may pass for an arrowhead.
   const cuttings = [[...strong, ...dimensionLines], strong, strong.filter(isMarked)].map((cut) => {
     const groups = cutThrough(faces, cut, numbers);
-    const loose = looseLines(faces, groups, lines);
-    return { groups, loose, evidence: evidenceOf(faces.borders, groups, loose) };
+    const marks = markLineEnds(faces, groups, lines);
+    return { groups, marks, evidence: evidenceOf(faces.borders, groups, marks) };
   });
   const bodies = penLimits(faces.borders)
     .sort((a, b) => b - a)
@@ -128,9 +143,9 @@ export function outlinedBodies(
         const inPen = faces.borders.map((border, i) =>
           border.weightPx < limit || details.has(border) ? OTHER_PEN * border.points.length : evidence[i],
         );
-        return bodiesOf(faces, metalFaces(faces, groups, inPen), dimensioning);
+        return largestBodies(faces, metalFaces(faces, groups, inPen), dimensioning);
       }),
     );
   const distinct = new Map(bodies.map((body) => [body.map(({ label }) => label).join(), body]));
-  return [...distinct.values()].map((body) => ({ body, strayPx: strayLength(body, drawn, cuttings[0].loose) }));
+  return [...distinct.values()].map((body) => ({ body, strayPx: strayLength(body, drawn, cuttings[0].marks) }));
 }

@@ -2,16 +2,19 @@ import { contoursArea, distanceBetween, type Ring, ringArea, ringsOf, type Conto
 import simplify from 'simplify-js';
 import { sumOf } from '../raster/statistics';
 import { THICKEST_STROKE_PX } from '../scale/lines';
-import { extentOf, lengthOf } from '../scale/span';
+import { extentOf, isMarked, lengthOf } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
 import type { Candidate } from './candidate';
 
-/** An outline pen is up to this many times as wide as the dimension lines. */
-const HEAVIEST_PEN = 3.3;
+/** An outline pen is usually up to the first of these times as wide as the dimension lines, and never over the second. */
+const HEAVY_PEN = 3.3;
+const HEAVIEST_PEN = 5;
 /** A chamber narrower than this many walls is the inside of an outlined wall. */
 const NARROWEST_CHAMBER = 5;
 /** A pen line has a space on one side all the way round. Metal has free arms, which lengthen only its outer border. */
 const LEAST_ARMS = 1.25;
+
+export const widestPenPx = (thinPx: number): number => Math.min(HEAVIEST_PEN * thinPx + 1, 1.5 * THICKEST_STROKE_PX);
 
 function perimeter(ring: Ring): number {
   const corners = simplify(ring, 1);
@@ -25,9 +28,9 @@ export function meanWallPx(contours: Contours): number {
 /** A thin black ring is a tube's wall or the line around a solid bar, and the bar has many times the area. */
 export function isPenLine({ contours, box }: Candidate, { spans, thinPx }: Dimensioning): boolean {
   const wallPx = meanWallPx(contours);
-  if (wallPx > 1.5 * THICKEST_STROKE_PX) return false;
+  if (wallPx > widestPenPx(thinPx)) return false;
   const strong = spans.filter(({ isStrong }) => isStrong);
-  if (strong.some((span) => span.ends === 'outer-arrows' && lengthOf(span) <= 1.3 * wallPx + 2)) return false;
+  if (strong.some((span) => isMarked(span) && lengthOf(span) <= 1.3 * wallPx + 2)) return false;
   if (wallPx <= 1.5 * thinPx) return true;
 
   const inner = sumOf(contours.holes, perimeter);
@@ -37,5 +40,5 @@ export function isPenLine({ contours, box }: Candidate, { spans, thinPx }: Dimen
   const shortfalls = strong
     .map((span) => lengthOf(extentOf(box, span.axis)) - lengthOf(span))
     .filter((short) => Math.abs(short) < 1.5 * wallPx);
-  return wallPx <= HEAVIEST_PEN * thinPx || shortfalls.every((short) => short > wallPx / 2);
+  return wallPx <= HEAVY_PEN * thinPx || shortfalls.every((short) => short > wallPx / 2);
 }

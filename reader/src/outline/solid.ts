@@ -18,6 +18,7 @@ const SAME_AREA = 1.002;
 export function solidCandidates(page: Page, thinPx: number, textPx: number): Candidate[] {
   const { grey } = page;
   const dark = darkerThan(grey, EDGE_LEVEL);
+  for (let i = 0; i < dark.data.length; i++) dark.data[i] &= page.ink.data[i];
   const depths = distanceTo(invert(dark));
   const areas: number[] = [];
   // The larger radius also breaks off blunt arrowheads. The smaller spares walls little thicker than a line.

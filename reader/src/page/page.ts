@@ -6,7 +6,7 @@ import type { Loaded } from './load';
 import { straighten } from './straighten';
 
 /** A tight crop of a solid bar leaves about this much paper. Most photos of other things leave less. */
-const LEAST_PAPER_SHARE = 0.45;
+const LEAST_PAPER_SHARE = 0.3;
 
 /** A drawing as dark ink on white paper, with its lines level. Later stages work in its pixels. */
 export interface Page extends Loaded {

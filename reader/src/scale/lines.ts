@@ -18,6 +18,9 @@ export interface Line {
 export const THICKEST_STROKE_PX = 16;
 const SHORTEST_PX = 10;
 const LEAST_SLIMNESS = 2.5;
+/** A stroke keeps its thickness, or tapers as an arrowhead does, over this length. A corner of black metal does not. */
+const SHAFT_PX = 6;
+const MOST_TAPER = 0.7;
 /** A faint line breaks up in a photo or a JPEG. */
 const LONGEST_BREAK_PX = 3;
 /** A line drawn by hand, or on curled paper, wanders by this much for its length. An arc soon wanders more. */
@@ -66,7 +69,10 @@ export function findLines(ink: Mask): Line[] {
     const thickest = Math.min(THICKEST_STROKE_PX, (ends[run] - starts[run]) / LEAST_SLIMNESS);
     const fresh: number[] = [];
     for (let i = starts[run]; i < ends[run]; i++) if (!taken[i] && thicknessAt(i) <= thickest) fresh.push(i);
-    if (fresh.length < SHORTEST_PX / 2) continue;
+    const isShaft = (i: number, at: number): boolean =>
+      fresh[at + SHAFT_PX] === i + SHAFT_PX &&
+      Math.abs(thicknessAt(i + SHAFT_PX) - thicknessAt(i)) <= MOST_TAPER * SHAFT_PX;
+    if (!fresh.some(isShaft)) continue;
 
     const thicknessPx = quantile(fresh.map(thicknessAt), 0.25);
     const thin = fresh.filter((i) => thicknessAt(i) <= thicknessPx);

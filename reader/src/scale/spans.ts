@@ -1,5 +1,5 @@
 import { fillHoles } from '../raster/components';
-import { type Box, boxArea, boxAround, growBox, boxCentre, boxGap, transposeBox } from '../raster/box';
+import { type Box, boxArea, boxAround, boxCentre, boxGap, transposeBox } from '../raster/box';
 import { type Mask, transpose } from '../raster/raster';
 import { bestOf, median } from '../raster/statistics';
 import type { PrintedNumber } from '../text/numbers';
@@ -22,7 +22,7 @@ export interface Dimensioning {
 }
 
 /** In text heights: how far a number stands from its line, from the end of its line, and at the end of a leader. */
-const BESIDE = 1.5;
+const BESIDE = 3;
 const BEYOND = 1.6;
 const LEADER = 7;
 /** A number is centred when it is within this share of the stretch from the middle. */
@@ -61,7 +61,7 @@ function weigh(stretch: LinedStretch, number: PrintedNumber): number {
   if (isBroken && ends !== 'outer-arrows') return 0;
 
   const centre = boxCentre(box).x;
-  const nearness = 1 - (0.25 * aside) / BESIDE;
+  const nearness = 1 - (0.4 * aside) / BESIDE;
   if (centre < from || centre > to) {
     const isOnTail =
       box.right > extent[0] - reach && box.left < extent[1] + reach && centre > fences[0] && centre < fences[1];
@@ -73,7 +73,9 @@ function weigh(stretch: LinedStretch, number: PrintedNumber): number {
   }
   const isCentred = Math.abs(centre - (from + to) / 2) <= CENTRED * lengthOf(stretch);
   if (ends !== 'plain') return END_WEIGHTS[ends] * nearness * (isCentred ? 1 : isBroken ? 0.4 : 0.8);
-  const isBracket = isCentred && stretch.passes === 0 && from - extent[0] < heightPx && extent[1] - to < heightPx;
+  const isInBreak = aside === 0 && stretch.breaks.some(([start, end]) => start < centre && centre < end);
+  const stopsAtEnds = from - extent[0] < heightPx && extent[1] - to < heightPx;
+  const isBracket = isCentred && stretch.passes === 0 && (stopsAtEnds || isInBreak);
   return nearness * (isBracket ? BRACKET_WEIGHT : END_WEIGHTS.plain * (isCentred ? 1 : 0.5));
 }
 
@@ -97,8 +99,8 @@ function gapAround(axis: Axis, number: PrintedNumber, crossLines: Line[]): Stret
     .filter((line) => line.from < box.bottom + number.word.heightPx && line.to > box.top - number.word.heightPx)
     .filter((line) => lengthOf(line) >= number.word.heightPx / 2)
     .map((line) => levelAt(line, level));
-  const from = Math.max(...sides.filter((side) => side < box.left));
-  const to = Math.min(...sides.filter((side) => side > box.right));
+  const from = Math.max(...sides.filter((side) => side < (box.left + x) / 2));
+  const to = Math.min(...sides.filter((side) => side > (box.right + x) / 2));
   const isCentred = Math.abs(x - (from + to) / 2) / (to - from) <= CENTRED;
   return isCentred ? { axis, from, to, level, slackPx: 0, ends: 'gap', thicknessPx: 0 } : undefined;
 }
@@ -116,7 +118,7 @@ export function findSpans(ink: Mask, numbers: PrintedNumber[]): Dimensioning {
       views[axis],
       lines[axis],
       textPx,
-      stuck.map((number) => growBox(boxAlong(axis, number), -textPx / 6)),
+      stuck.map((number) => boxAlong(axis, number)),
     ),
   );
   const sizes = numbers.filter(({ kind }) => kind !== 'radius');

@@ -1,6 +1,6 @@
 import { type Mask, valueAt } from '../raster/raster';
 import { levelAt, type Line, THICKEST_STROKE_PX } from './lines';
-import { arrowLength, hasTick } from './terminators';
+import { arrowLength, hasBar, hasTick } from './terminators';
 
 /** A place on a line where a dimension could end. */
 export interface Stop {
@@ -74,11 +74,10 @@ export function findStops(ink: Mask, line: Line, textPx: number): Stop[] {
 
   const stops = [...crossed, ...ends].map((stop): Stop => {
     const arrow = (tip: number, way: 1 | -1): number => (stop.hasTick ? 0 : arrowLength(ink, line, tip, way, textPx));
-    return {
-      ...stop,
-      arrowBefore: arrow(Math.min(line.to, stop.position - stop.slackPx), -1),
-      arrowAfter: arrow(Math.max(line.from, stop.position + stop.slackPx), 1),
-    };
+    const arrowBefore = arrow(Math.min(line.to, stop.position - stop.slackPx), -1);
+    const arrowAfter = arrow(Math.max(line.from, stop.position + stop.slackPx), 1);
+    const isBarred = arrowBefore + arrowAfter === 0 && stop.slackPx > 0 && hasBar(ink, line, stop.position, textPx);
+    return { ...stop, arrowBefore, arrowAfter, hasTick: stop.hasTick || isBarred };
   });
   // The base of a broad arrowhead passes for a crossing line.
   const isInArrow = (stop: Stop): boolean =>

@@ -1,3 +1,4 @@
+import type { Box } from '../raster/box';
 import { cluster } from '../raster/groups';
 import type { Mask } from '../raster/raster';
 import { levelAt, type Line } from './lines';
@@ -60,7 +61,7 @@ function stretchesOnTrack(axis: Axis, lines: Line[], stops: LineStop[]): LinedSt
       ends,
       thicknessPx: Math.min(a.line.thicknessPx, b.line.thicknessPx),
       extent: [Math.min(from, a.line.from), Math.max(to, b.line.to)],
-      breaks: gaps.filter(([start, end]) => start > from && end < to),
+      breaks: gaps.filter(([start, end]) => start >= from && end <= to),
       passes,
       fences: [
         stops.slice(0, i).findLast(isTerminator)?.position ?? -Infinity,
@@ -87,7 +88,8 @@ function stretchesOnTrack(axis: Axis, lines: Line[], stops: LineStop[]): LinedSt
 
 /** Every stretch of the level lines that runs from one stop to another. */
 export function findStretches(axis: Axis, ink: Mask, lines: Line[], textPx: number, stuckText: Box[]): LinedStretch[] {
-  const isLettering = ({ position, line }: LineStop): boolean =>
+  const isLettering = ({ position, line, arrowBefore, arrowAfter, isCrossed }: LineStop): boolean =>
+    !(isCrossed && arrowBefore + arrowAfter > textPx / 2) &&
     stuckText.some(
       ({ left, top, right, bottom }) =>
         position > left && position < right && levelAt(line, position) > top && levelAt(line, position) < bottom,

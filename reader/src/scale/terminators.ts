@@ -48,24 +48,29 @@ export function arrowLength(ink: Mask, line: Line, tip: number, way: 1 | -1, tex
   return 0;
 }
 
-/** An oblique stroke or a dot, which stands in for an arrowhead. */
-export function hasTick(ink: Mask, line: Line, position: number, slackPx: number, textPx: number): boolean {
+/** Whether a short stroke crosses the line here at this angle, and stands this far out on both sides. */
+function hasStroke(ink: Mask, line: Line, position: number, angle: number, leastPx: number, textPx: number): boolean {
   const y = levelAt(line, position);
-  const reach = (angle: number): number => {
+  return [1, -1].every((way) => {
     const isInk = (along: number): boolean =>
       [-0.7, 0, 0.7].some((aside) =>
-        valueAt(ink, position + along * Math.cos(angle) + aside, y + along * Math.sin(angle)),
+        valueAt(ink, position + way * along * Math.cos(angle) + aside, y + way * along * Math.sin(angle)),
       );
-    let along = 1;
-    while (along <= LONGEST_TICK * textPx && isInk(along)) along++;
-    return along;
-  };
+    let length = 1;
+    while (length <= LONGEST_TICK * textPx && isInk(length)) length++;
+    return length >= leastPx && length <= LONGEST_TICK * textPx;
+  });
+}
+
+/** An oblique stroke or a dot, which stands in for an arrowhead. */
+export function hasTick(ink: Mask, line: Line, position: number, slackPx: number, textPx: number): boolean {
+  const clearPx = Math.max(Math.min(slackPx, line.thicknessPx), line.thicknessPx / 2) + LEAST_TICK_PX;
   return TICK_ANGLES.some((angle) =>
-    [reach(angle), reach(angle + Math.PI)].every(
-      (length) =>
-        length * Math.abs(Math.cos(angle)) >=
-          Math.max(Math.min(slackPx, line.thicknessPx), line.thicknessPx / 2) + LEAST_TICK_PX &&
-        length <= LONGEST_TICK * textPx,
-    ),
+    hasStroke(ink, line, position, angle, clearPx / Math.abs(Math.cos(angle)), textPx),
   );
+}
+
+/** A short square stroke, which stands in for both arrowhead and extension line. */
+export function hasBar(ink: Mask, line: Line, position: number, textPx: number): boolean {
+  return hasStroke(ink, line, position, Math.PI / 2, line.thicknessPx + LEAST_TICK_PX, textPx);
 }

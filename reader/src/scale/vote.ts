@@ -28,9 +28,8 @@ const TELLING = 40;
 const REPEAT_SHARE = 0.5;
 const UNSURE_SHARE = 0.8;
 const ALTERNATIVE_SHARE = 0.5;
-/** A photo taken 18 degrees off square is shorter along one axis by the first. The second, 30 degrees, needs a third number. */
-const USUAL_FORESHORTENING = 1.05;
-const MOST_FORESHORTENING = 1.16;
+/** A photo taken at a slant, or a picture fitted to a page, is stretched along one axis. More than usual needs a third number. */
+const STRETCH = { photo: { usual: 1.05, most: 1.16 }, clean: { usual: 1, most: 1.08 } };
 /** Scales nearer than this are the same answer. */
 const SAME_SCALE = 1.04;
 /** Only the weightiest spans propose scales, which bounds the time on a crowded sheet. */
@@ -69,16 +68,17 @@ function leastSquares(matches: Match[]): number {
   );
 }
 
-function fitScale({ matches }: Vote, isPhoto: boolean): Scale {
+function fitScale({ matches, scale }: Vote, isPhoto: boolean): Scale {
   const along = (axis: Axis): number => {
     const own = matches.filter(({ span }) => span.axis === axis);
-    return leastSquares(isPhoto && own.some(isTelling) ? own : matches);
+    return leastSquares((isPhoto || scale.x !== scale.y) && own.some(isTelling) ? own : matches);
   };
   return { x: along('x'), y: along('y') };
 }
 
 /** The scales that the numbers support, the best first, each on evidence of its own. */
 export function voteScale<S extends Span>(spans: S[], isPhoto: boolean): Vote<S>[] {
+  const { usual, most } = isPhoto ? STRETCH.photo : STRETCH.clean;
   const proposals = spans
     .toSorted((a, b) => b.weight - a.weight)
     .slice(0, MOST_PROPOSERS)
@@ -86,18 +86,12 @@ export function voteScale<S extends Span>(spans: S[], isPhoto: boolean): Vote<S>
   const votes = proposals.map(({ span, size }) => {
     const slanted = proposals.filter(
       (other) =>
-        isPhoto &&
-        span.isStrong &&
-        other.span.isStrong &&
-        other.span.axis !== span.axis &&
-        ratio(size, other.size) <= MOST_FORESHORTENING,
+        span.isStrong && other.span.isStrong && other.span.axis !== span.axis && ratio(size, other.size) <= most,
     );
     const level = countVotes(spans, { x: size, y: size });
     const others = slanted
       .map((other) => countVotes(spans, { ...level.scale, [other.span.axis]: other.size }))
-      .filter(
-        ({ scale, matches }) => ratio(scale.x, scale.y) <= USUAL_FORESHORTENING || matches.filter(isTelling).length > 2,
-      );
+      .filter(({ scale, matches }) => ratio(scale.x, scale.y) <= usual || matches.filter(isTelling).length > 2);
     const rough = bestOf([level, ...others], (vote) => vote.score) ?? level;
     const refitted = countVotes(spans, fitScale(rough, isPhoto));
     return refitted.matches.length >= rough.matches.length ? refitted : rough;

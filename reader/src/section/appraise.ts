@@ -1,6 +1,6 @@
 import { type Contours, ringContains, ringsOf } from '@billetwise/core';
 import { findCircles } from '../fit/circles';
-import { findLevels, type Levels, nearestLevel } from '../fit/levels';
+import { findLevels, type Levels, middlesOf, nearestLevel } from '../fit/levels';
 import { recogniseShape, type Standard } from '../fit/standard';
 import type { Candidate } from '../outline/candidate';
 import { boxCentre, boxGap, longSide } from '../raster/box';
@@ -84,15 +84,11 @@ function calloutSpans(
 
 function anchor(span: Span, { edges, corners }: Levels, withinPx: number): Anchored {
   const own = edges[span.axis];
-  const middles = [
-    middleOf({ from: own[0], to: own[own.length - 1] }),
-    ...own.slice(1).map((to, i) => middleOf({ from: own[i], to })),
-  ];
+
   const [from, to] = [span.from, span.to].map(
     (end) =>
       nearestLevel(own, end, withinPx + span.slackPx / 2) ??
-      nearestLevel(middles, end, withinPx) ??
-      nearestLevel(corners[span.axis], end, withinPx),
+      nearestLevel([...middlesOf(own), ...corners[span.axis]], end, withinPx),
   );
   const anchors = from === to ? 0 : Number(from !== undefined) + Number(to !== undefined);
   return {

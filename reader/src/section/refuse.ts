@@ -1,10 +1,10 @@
-import { boxCentre } from '../raster/box';
+import { boxCentre, joinBoxes, longSide } from '../raster/box';
 import { cluster } from '../raster/groups';
 import { ratio } from '../raster/statistics';
 import { AXES, isMarked, otherAxis } from '../scale/span';
 import type { PrintedNumber } from '../text/numbers';
 import type { Word } from '../text/word';
-import type { Appraisal } from './appraise';
+import type { Anchored, Appraisal } from './appraise';
 import { MOST_STRAY } from './guards';
 
 /** This many numbers in a row, evenly stepped in value and in place, are a chart's axis. */
@@ -14,6 +14,8 @@ const EVEN = 1.06;
 const MOST_WORDS_UNSCALED = 14;
 /** An outline that accounts for fewer of the numbers is probably not what the drawing is of. */
 const LEAST_OWN_SHARE = 1 / 3;
+/** With a scale it is still a key or a detail, when it is this small beside the spread of the numbers. */
+const LEAST_SIZE_SHARE = 0.15;
 
 export function hasChartAxis(numbers: PrintedNumber[]): boolean {
   return AXES.some((axis) => {
@@ -38,31 +40,34 @@ export function hasChartAxis(numbers: PrintedNumber[]): boolean {
   });
 }
 
-/** How sure we are of the shape, from 0 to 1. Each dimension that runs to the outline vouches for it. */
-export function shapeConfidence(
-  { own, sidesReached, overruns, strayShare }: Appraisal,
-  isScaled: boolean,
-  words: Word[],
-  numbers: PrintedNumber[],
-): number {
-  const vouching = own.filter(
-    (span) =>
-      span.anchors === 2 &&
-      (isScaled ||
-        span.isCallout ||
-        (span.isStrong && isMarked(span)) ||
-        (span.number.isSure && span.number.unit !== undefined) ||
-        (span.isStrong && span.number.isSure)),
-  );
-  const isWordy = words.filter(({ text }) => /[a-z]{3}/i.test(text)).length > MOST_WORDS_UNSCALED;
-  const isAside = own.length < LEAST_OWN_SHARE * numbers.length;
+function isPlainlyADimension(span: Anchored): boolean {
+  const { isSure, unit } = span.number;
+  return !!span.isCallout || (span.isStrong && isMarked(span)) || (isSure && unit !== undefined);
+}
+
+/** What lies beyond the last side reached may be a pictorial view's depth, or the space inside a dimension. */
+function isBoundedByDimensions({ sidesReached, style, holdsNumber, standard }: Appraisal): boolean {
   const sides = sidesReached[0] + sidesReached[1];
+  if (standard?.shape === 'round') return sides > 0;
+  if (style === 'solid') return sides >= 2;
+  return sidesReached.includes(2) && !(style === 'outlined' && holdsNumber && sidesReached.includes(1));
+}
+
+/** How sure we are of the shape, from 0 to 1. Each dimension that runs to the outline vouches for it. */
+export function shapeConfidence(best: Appraisal, isScaled: boolean, words: Word[], numbers: PrintedNumber[]): number {
+  const { own, overruns, strayShare } = best;
+  if (!isBoundedByDimensions(best)) return 0;
+  const vouching = own.filter((span) => span.anchors === 2 && (isScaled || isPlainlyADimension(span)));
+  const isWordy = words.filter(({ text }) => /[a-z]{3}/i.test(text)).length > MOST_WORDS_UNSCALED;
+  const isSmall = longSide(best.box) < LEAST_SIZE_SHARE * longSide(joinBoxes(numbers.map(({ word }) => word.box)));
+  const isAside = own.length < LEAST_OWN_SHARE * numbers.length && (isSmall || !isScaled);
+
   const evidence =
     vouching.length +
     Number(isScaled) -
     overruns -
     Math.floor(strayShare / MOST_STRAY) -
-    (sides < 2 ? 2 : 0) -
-    (isScaled ? 0 : 2 * Number(isWordy) + Number(isAside));
+    2 * Number(isWordy && !isScaled) -
+    2 * Number(isAside);
   return 1 - 0.5 ** Math.max(0, evidence);
 }

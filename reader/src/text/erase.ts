@@ -3,12 +3,17 @@ import { growBox, shareInside } from '../raster/box';
 import { labelComponents, maskOf } from '../raster/components';
 import { dilate } from '../raster/morphology';
 import { crop, levelAtShare, WHITE } from '../raster/raster';
+import { type Strip, stripOf } from './recognise';
 import type { Word } from './word';
 
 /** A glyph may stand this far out of its word's box, in text heights. */
 const OVERHANG = 0.2;
 /** A glyph's soft edge, which would be left as a faint tint. */
 const FRINGE_PX = 3;
+
+/** The detector's boxes take in an arrow that points at the word. */
+const isArrow = (piece: Strip, { heightPx }: Word): boolean =>
+  piece.lengthPx > heightPx && piece.heightPx < heightPx / 2;
 
 /** The page without its lettering. Only ink wholly inside a word goes, so lines that pass through one stay whole. */
 export function eraseText(page: Page, words: Word[]): Page {
@@ -18,7 +23,9 @@ export function eraseText(page: Page, words: Word[]): Page {
   // A small bore reads as an "O", and a small section as an "L" or a "T".
   for (const word of words.filter(({ text }) => !/^[^1-9]$|^[0Oo\s]+$/.test(text))) {
     const reach = growBox(word.box, Math.ceil(OVERHANG * word.heightPx));
-    const glyphs = pieces.components.filter(({ box }) => shareInside(box, reach) === 1);
+    const glyphs = pieces.components.filter(
+      ({ box }) => shareInside(box, reach) === 1 && !isArrow(stripOf(box, word.angleDeg), word),
+    );
     const box = growBox(reach, FRINGE_PX);
     const own = maskOf(pieces, glyphs, box);
     const ground = levelAtShare(crop(page.grey, box, WHITE), 0.7);

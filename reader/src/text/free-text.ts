@@ -30,7 +30,7 @@ export async function readFreeText({ grey, ink }: Page): Promise<Word[]> {
   for (const row of findGlyphRows(pieces)) {
     const earlier = words.filter((word) => row.glyphs.some((glyph) => readAs.get(glyph) === word));
     const isSettled = (word: Word): boolean =>
-      charactersIn(word) > row.glyphs.length || (word.confidence >= CERTAIN && worth(word) >= CERTAIN);
+      charactersIn(word) > row.glyphs.length || (word.confidence >= CERTAIN && charactersIn(word) > 1);
     const isOddSized =
       (row.glyphs.length === 1 || row.glyphs.every(isSlight)) &&
       ratio(stripOf(row.glyphs[0].box, row.angleDeg).heightPx, usualHeight(words)) > ODD_SIZE;

@@ -24,8 +24,12 @@ export function meritOf({ text, confidence }: Word): number {
 /** The height of the numbers that were read beyond doubt. NaN when there are none. */
 export function usualHeight(words: Word[]): number {
   const sure = words.filter((word) => word.confidence >= CERTAIN && charactersIn(word) > 1 && /[02-9]/.test(word.text));
-  const sizes = sure.filter(({ text }) => isSize(text));
-  return median((sizes.length > 0 ? sizes : sure).map(({ heightPx }) => heightPx));
+  const choices = [
+    sure.filter(({ text }) => isSize(text)),
+    sure,
+    words.filter((word) => isSize(word.text) && digitsOf(word).length > 2),
+  ];
+  return median(choices.find((some) => some.length > 0)?.map(({ heightPx }) => heightPx) ?? []);
 }
 
 /** Arrows, ticks and corners read as a few doubtful strokes, or as lettering of a size that the drawing does not use. */
@@ -34,6 +38,8 @@ export function isPhantom(word: Word, textPx: number): boolean {
   const isOddSized = ratio(word.heightPx, textPx) > ODD_SIZE;
   const { lengthPx } = stripOf(word.box, word.angleDeg);
   const isTooWide = /^\d$/.test(word.text) && lengthPx > (word.text === '1' ? WIDEST_ONE : 1) * word.heightPx;
+  // With no other number to compare it to, a lone stroke is a dash.
+  if (word.text === '1' && Number.isNaN(textPx)) return true;
   return isSlight ? isOddSized || isTooWide || word.confidence < LIKELY : isOddSized && word.confidence < LIKELY;
 }
 

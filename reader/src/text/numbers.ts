@@ -31,7 +31,7 @@ const KINDS: [PrintedNumber['kind'], RegExp][] = [
 const COUNT = String.raw`(?:\d{1,2}\s?[x×-]\s?(?=[ØøΦφRM])|\d{1,2}[x×]\s)`;
 const PREFIX = String.raw`(?:[ØøΦφRM]|dia\.?|[oi]\.?d\.?|sw|a\/?f|hex|sq|wall|[a-z]{1,2}\d?\s?(?==))\s?=?`;
 const DIGITS = String.raw`(?:\d+[ -])?\d+\/\d+|\d*[.,]\s?\d+|\d+`;
-const UNIT = String.raw`m\s?m|cm|m|in(?:ch(?:es)?)?|["″”]|''?`;
+const UNIT = String.raw`m\s?[mn]|cm|m|in(?:ch(?:es)?)?|["″”]|''?`;
 const TOLERANCE = String.raw`(?:[±+]|\s-)[\d.,/+ -]*|[f-kmnp]s?\d{1,2}(?:\/[a-z]\d{1,2})?|(?<=M[\d.,]+)\s?[x×]\s?[\d.,]+`;
 const SUFFIX = String.raw`typ\w*|thru.*|ref|max|min|nom|dia|[oi]\.?d|a\/?f|hex|sq|wall|thk|thick|r|rad|\(?\d+\s?(?:x|pl\w*)\)?|\[.*|\(.*`;
 const SIZE = new RegExp(
@@ -43,7 +43,7 @@ const NOTE_BEFORE = /(?:no|nr|rev|scale|fig|figure|page|sheet|qty)[.:]?$/i;
 const NOTE_AFTER = /^(?:[kK][gN]|lb|deg|[cm]m[2-4²]|sq\.? ?[mi])/;
 
 function unitOf(mark: string | undefined): PrintedUnit | undefined {
-  const name = mark?.toLowerCase().replace(' ', '');
+  const name = mark?.toLowerCase().replace(/^m.+/, 'mm');
   return name === undefined || name === 'mm' || name === 'cm' || name === 'm' ? name : 'inch';
 }
 

@@ -18,6 +18,8 @@ const FRINGE_PX = 2;
 /** The two openings of an 8 are one above the other, within the lean of italics. Those of a Ø lean further. */
 const DIAMETER_LEAN = 0.55;
 const WIDEST_ZERO = 0.7;
+/** The gap between two digits that means a space, in their height. */
+const SPACE = { possible: 0.33, certain: 0.42 };
 
 function turn({ x, y }: Point, angleDeg: number): Point {
   const angle = (angleDeg * Math.PI) / 180;
@@ -73,6 +75,14 @@ function withPoint(text: string, glyphs: Box[], marks: Box[]): string {
   return places.length === 1 ? `${text.slice(0, places[0])}.${text.slice(places[0])}` : text;
 }
 
+/** "15/16" and "1 5/16" differ by a space that the recogniser often drops. An unclear gap gives both. */
+function withSpace(text: string, [first, second]: Box[]): string[] {
+  if (!second || !/^\d\d+\//.test(text)) return [text];
+  const gap = (second.left - first.right) / boxHeight(first);
+  const spaced = `${text[0]} ${text.slice(1)}`;
+  return gap > SPACE.certain ? [spaced] : gap > SPACE.possible ? [text, spaced] : [text];
+}
+
 /** A doubtful number is read again, framed otherwise. Two readings that agree are surer than either. */
 async function readTwice(
   read: (margin: number, stretch: number) => Promise<Reading>,
@@ -113,11 +123,14 @@ export async function readRow(grey: Grey, ink: Labelled, row: GlyphRow): Promise
       },
       stretch,
     );
-  const { text, confidence, rival } = await readTwice(read);
+  const reading = await readTwice(read);
+  const [text, rival = reading.rival] = withSpace(reading.text, boxes);
+  // The recogniser often skips a leading point, but one that it skipped between digits may be a speck.
+  const pointed = withPoint(text, boxes, marks);
   return {
-    text: (isDiameter ? 'Ø' : '') + withPoint(text, boxes, marks),
-    rival,
-    confidence,
+    text: (isDiameter ? 'Ø' : '') + pointed,
+    rival: pointed === text || pointed.startsWith('.') ? rival : text,
+    confidence: reading.confidence,
     box: joinBoxes([...row.glyphs, ...row.marks].map((piece) => piece.box)),
     angleDeg,
     heightPx: Math.max(boxHeight(boxes[0]), median(boxes.map(boxHeight))),

@@ -18,6 +18,7 @@ function fromMarks(numbers: PrintedNumber[]): PrintedUnit | undefined {
   const count = (unit: PrintedUnit): number => numbers.filter((number) => number.unit === unit).length;
   // A lone "m" is more often half of "mm" than a metre, and one inch mark among many numbers is a speck.
   const unit = bestOf<PrintedUnit>(['mm', 'inch', 'cm'], count) ?? 'mm';
+  if (count(unit) === 0 && count('m') >= 2) return 'm';
   return count(unit) >= (unit === 'mm' ? 1 : Math.min(2, numbers.length / 2)) && count(unit) > 0 ? unit : undefined;
 }
 
