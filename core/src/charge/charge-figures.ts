@@ -1,8 +1,7 @@
-import { worked } from '../extrusion/worked';
-import { sums } from '../foundry/working';
-import { formatAmount, formatList, formatPlain, isBelow, roundTo, sum } from '../numbers';
+import { formatExactAmount, formatList, isBelow, roundTo, sum } from '../numbers';
 import { moneyFigure, rateFigure } from '../quote/money';
 import type { Figure } from '../tools';
+import { sums, worked } from '../tools/worked';
 import type { ChargeMetal } from './inputs';
 import { contentOf, type Bath, type BlendMetal, type Percents } from './melt';
 import type { ChargeRequest } from './read-charge';
@@ -11,12 +10,6 @@ import type { WeighedCharge } from './weigh';
 /** One metal that goes into the furnace. */
 export interface ChargeLine extends BlendMetal {
   figure: Figure;
-}
-
-/** A weight for the scales, with every digit that the prediction counted on. */
-function formatWeighed(kg: number): string {
-  const usual = formatAmount(kg);
-  return Number(usual.replace(/,/g, '')) === kg ? usual : formatPlain(kg, 9);
 }
 
 function addUp(lines: ChargeLine[], term: (line: ChargeLine) => string): string {
@@ -44,7 +37,7 @@ export function chargeLines(
       id: `kg:${metals[place].id}`,
       label: metals[place].name,
       value: kg,
-      format: formatWeighed,
+      format: formatExactAmount,
       unit: 'kg',
       hint,
       words: `its part of the ${priced ? 'cheapest' : 'lightest'} mix that keeps every limit, found by linear programming; it brings`,
@@ -62,7 +55,7 @@ function bathFigures({ kg, capacityKg = 0 }: Bath, addedKg: number, { pourOffKg,
     id: 'pourOffKg',
     label: 'Pour off first',
     value: pourOffKg,
-    format: formatWeighed,
+    format: formatExactAmount,
     unit: 'kg',
     hint: forRoom ? 'So that the additions fit the furnace' : 'The metal on hand cannot correct the whole bath',
     words: 'bath + additions − what the furnace then holds',

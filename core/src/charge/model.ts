@@ -1,9 +1,9 @@
-import { keepEntries } from '../quote/money';
+import { alloyChoice } from '../grades';
 import type { ToolModel } from '../tools';
 import { summariseCharge } from './charge-summary';
 import { evaluateChargeInSteps, runToEnd, type ChargeOutcome } from './evaluate';
 import { blankCharge, chargeInputsSchema, type ChargeInputs } from './inputs';
-import { alloyChoice } from '../grades';
+import { keepEntries } from '../numbers';
 
 export const chargeModel: ToolModel<ChargeInputs, ChargeOutcome> = {
   type: 'charge',

@@ -1,3 +1,4 @@
+import { HIGHEST_TOTAL_PCT } from '../finder';
 import { ELEMENT_SYMBOLS, limitTable, type AlloyCopy } from '../grades';
 import { EntryReader, formatPlain, isAbove, parsePercent, parseWeight, sum, type Parsed } from '../numbers';
 import { parsePrice } from '../quote/money';
@@ -15,8 +16,6 @@ export interface ChargeRequest {
 /** Half the range from each side leaves only its middle. */
 const MOST_MARGIN_PCT = 50;
 const MOST_BURN_OFF_PCT = 90;
-/** As in the finder: an analyser's figures can add to a little over 100. */
-const MOST_BATH_TOTAL = 101;
 
 const parseBound = (text: string): Parsed => parseWeight(text, { zero: true });
 
@@ -87,7 +86,7 @@ function readBath(reader: EntryReader, inputs: ChargeInputs): Bath | undefined {
     }),
   );
   const total = sum(Object.values(measured));
-  if (isAbove(total, MOST_BATH_TOTAL)) {
+  if (isAbove(total, HIGHEST_TOTAL_PCT)) {
     const [largest] = Object.keys(measured).sort((a, b) => measured[b] - measured[a]);
     reader.refuse(chargeField('bath', largest), `Invalid percentage: the bath adds up to ${formatPlain(total)}`);
   }

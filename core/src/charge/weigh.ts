@@ -1,6 +1,6 @@
 import { checkGrade, readingOfPercents, type GradeCheck, type LimitCheck } from '../finder';
 import { limitTable, type Chemistry } from '../grades';
-import { clamp, formatAmount, formatPlain, isAbove, roundTo } from '../numbers';
+import { amountDecimals, clamp, formatPlain, isAbove, roundTo } from '../numbers';
 import type { Aim } from './aims';
 import { blendProgramme, keptShares } from './blend';
 import { meltOf, type Blend, type Melt, type Percents, type Weights } from './melt';
@@ -21,10 +21,6 @@ interface Trial {
 const CONTENT_DECIMALS = 3;
 const MOST_RETRIES = 8;
 
-function shownDecimals(kg: number): number {
-  return formatAmount(kg).split('.')[1]?.length ?? 0;
-}
-
 function isFree(kg: number, { least, most }: Column): boolean {
   return isAbove(kg, least) && isAbove(most, kg);
 }
@@ -38,7 +34,7 @@ function checkContents(percents: Percents, target: Chemistry): GradeCheck<Chemis
 /** A typed least or most stays as typed. In a heat, the largest of the other weights makes up the total. */
 function roundAmounts(blend: Blend, columns: Column[], amounts: number[], extraDecimals: number): number[] {
   const round = (kg: number, column: Column): number =>
-    clamp(roundTo(kg, isFree(kg, column) ? shownDecimals(kg) + extraDecimals : 6), column.least, column.most);
+    clamp(roundTo(kg, isFree(kg, column) ? amountDecimals(kg) + extraDecimals : 6), column.least, column.most);
   const rounded = amounts.map((kg, place) => round(kg, columns[place]));
   const largestKg = Math.max(...amounts.filter((kg, place) => isFree(kg, columns[place])));
   const largest = amounts.indexOf(largestKg);
@@ -75,7 +71,7 @@ function tighten(
   { charge, failures, overfills }: Trial,
 ): Programme {
   const halfSteps = amounts.map((kg, place) =>
-    isFree(kg, programme.columns[place]) ? 0.5 / 10 ** shownDecimals(kg) : 0,
+    isFree(kg, programme.columns[place]) ? 0.5 / 10 ** amountDecimals(kg) : 0,
   );
   const rules = programme.rules.map((rule, row) => {
     const aim: Aim | undefined = aims[row];

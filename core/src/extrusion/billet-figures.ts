@@ -1,19 +1,7 @@
 import { circleArea } from '../geometry';
 import { formatNumber, M_PER_FT } from '../numbers';
 import type { Figure } from '../tools';
-import { cylinderKg } from './weights';
-import { term, worked } from './worked';
-
-export function billetWeight(diameterMm: number, lengthMm: number, density: number): Figure {
-  return worked({
-    id: 'billetKg',
-    label: 'Billet weight',
-    value: cylinderKg(diameterMm, lengthMm, density),
-    unit: 'kg',
-    words: 'π/4 × billet diameter² × billet length × density ÷ 1,000,000',
-    numbers: () => `π/4 × ${term(diameterMm)}² × ${term(lengthMm)} × ${term(density)} ÷ 1,000,000`,
-  });
-}
+import { sums, worked } from '../tools/worked';
 
 export function usableWeight(billetKg: number, discardPercent: number): Figure {
   return worked({
@@ -22,7 +10,7 @@ export function usableWeight(billetKg: number, discardPercent: number): Figure {
     value: billetKg * (1 - discardPercent / 100),
     unit: 'kg',
     words: 'billet weight × (1 − discard and skin)',
-    numbers: () => `${term(billetKg)} kg × (1 − ${term(discardPercent)} %)`,
+    numbers: () => sums`${billetKg} kg × (1 − ${discardPercent} %)`,
   });
 }
 
@@ -33,7 +21,7 @@ export function lengthPerBillet(usableKg: number, kgPerM: number): Figure {
     value: usableKg / kgPerM,
     unit: 'm',
     words: 'usable weight ÷ weight per metre',
-    numbers: () => `${term(usableKg)} kg ÷ ${term(kgPerM)} kg/m`,
+    numbers: () => sums`${usableKg} kg ÷ ${kgPerM} kg/m`,
   });
 }
 
@@ -44,7 +32,7 @@ export function lengthPerCavity(perBilletM: number, cavities: number): Figure {
     value: perBilletM / cavities,
     unit: 'm',
     words: 'length per billet ÷ cavities',
-    numbers: () => `${term(perBilletM)} m ÷ ${cavities}`,
+    numbers: () => sums`${perBilletM} m ÷ ${cavities}`,
   });
 }
 
@@ -58,7 +46,7 @@ export function inEveryUnit(metres: Figure): Figure[] {
       value: value * factor,
       unit: suffix.toLowerCase(),
       words: `${label.toLowerCase()} in metres ${step}`,
-      numbers: () => `${term(value)} m ${step}`,
+      numbers: () => sums`${value} m ${step}`,
     });
   return [metres, converted('Ft', 1 / M_PER_FT, `÷ ${M_PER_FT}`), converted('Mm', 1000, '× 1000')];
 }
@@ -78,6 +66,6 @@ export function extrusionRatio(
     unit: '',
     hint: `On the ${bore}`,
     words: `π/4 × ${bore} diameter² ÷ (cavities × area)`,
-    numbers: () => `π/4 × ${term(diameterMm)}² ÷ (${cavities} × ${term(areaMm2)})`,
+    numbers: () => sums`π/4 × ${diameterMm}² ÷ (${cavities} × ${areaMm2})`,
   });
 }

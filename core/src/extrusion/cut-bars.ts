@@ -1,6 +1,6 @@
-import { ceilCount, floorCount, formatAmount, formatCount, formatPlain, roundTo } from '../numbers';
+import { amountDecimals, ceilCount, floorCount, formatAmount, formatCount, formatPlain, roundTo } from '../numbers';
 import type { Figure } from '../tools';
-import { term, worked } from './worked';
+import { sums, worked } from '../tools/worked';
 
 interface Cut {
   barLengthMm: number;
@@ -15,7 +15,7 @@ export function barWeights(kgPerM: number, { barLengthMm, pieces }: Cut): Figure
     value: (kgPerM * barLengthMm) / 1000,
     unit: 'kg',
     words: 'weight per metre × bar length',
-    numbers: () => `${term(kgPerM)} kg/m × ${term(barLengthMm / 1000)} m`,
+    numbers: () => sums`${kgPerM} kg/m × ${barLengthMm / 1000} m`,
   });
   if (pieces === undefined) return [piece];
   const lot = worked({
@@ -24,14 +24,14 @@ export function barWeights(kgPerM: number, { barLengthMm, pieces }: Cut): Figure
     value: piece.value * pieces,
     unit: 'kg',
     words: 'piece weight × pieces',
-    numbers: () => `${term(piece.value)} kg × ${pieces}`,
+    numbers: () => sums`${piece.value} kg × ${pieces}`,
   });
   return [piece, lot];
 }
 
 /** Rounded up, because a billet sawn to a figure that was rounded down gives one bar fewer from each cavity. */
 function formatAtLeast(lengthMm: number): string {
-  const steps = 10 ** (formatAmount(lengthMm).split('.')[1]?.length ?? 0);
+  const steps = 10 ** amountDecimals(lengthMm);
   return formatAmount(ceilCount(lengthMm * steps) / steps);
 }
 
@@ -53,7 +53,7 @@ export function barsFromBillet(
     unit: '',
     hint: cavities > 1 ? `${formatCount(perCavity)} from each cavity` : undefined,
     words: 'cavities × (length per cavity ÷ bar length, rounded down)',
-    numbers: () => `${cavities} × (${term(perCavityMm)} mm ÷ ${term(barLengthMm)} mm, rounded down)`,
+    numbers: () => sums`${cavities} × (${perCavityMm} mm ÷ ${barLengthMm} mm, rounded down)`,
   });
   if (perCavity === 0) return [bars];
 
@@ -63,7 +63,7 @@ export function barsFromBillet(
     value: Math.max(0, roundTo(perCavityMm - usedMm, 6)),
     unit: 'mm',
     words: 'length per cavity − whole bars × bar length',
-    numbers: () => `${formatPlain(perCavityMm)} mm − ${perCavity} × ${term(barLengthMm)} mm`,
+    numbers: () => sums`${formatPlain(perCavityMm)} mm − ${perCavity} × ${barLengthMm} mm`,
   });
   const shortest = worked({
     id: 'shortestBilletMm',
@@ -73,7 +73,7 @@ export function barsFromBillet(
     unit: 'mm',
     hint: 'For as many bars',
     words: 'billet length × whole bars × bar length ÷ length per cavity, rounded up',
-    numbers: () => `${term(billetLengthMm)} × ${perCavity} × ${term(barLengthMm)} ÷ ${term(perCavityMm)}`,
+    numbers: () => sums`${billetLengthMm} × ${perCavity} × ${barLengthMm} ÷ ${perCavityMm}`,
   });
   if (pieces === undefined) return [bars, offcut, shortest];
 

@@ -1,20 +1,13 @@
 import { EntryReader, formatSize, isAbove, type Unit } from '../numbers';
 import { layOutDie, type DieFace, type SectionPicture } from '../sections';
 import type { Figure, Outcome } from '../tools';
-import {
-  billetWeight,
-  extrusionRatio,
-  inEveryUnit,
-  lengthPerBillet,
-  lengthPerCavity,
-  usableWeight,
-} from './billet-figures';
+import { given } from '../tools/worked';
+import { extrusionRatio, inEveryUnit, lengthPerBillet, lengthPerCavity, usableWeight } from './billet-figures';
 import { barsFromBillet, barWeights } from './cut-bars';
 import type { CalculatorInputs } from './inputs';
 import { readValues, type CalculatorValues } from './read-inputs';
 import { circleFigure, sectionFigures } from './section-figures';
-import { kgPerMetre } from './weights';
-import { given } from './worked';
+import { cylinderWeight, kgPerMetre } from './weights';
 
 export interface CalculatorOutcome extends Outcome, CalculatorValues {
   kgPerM?: number;
@@ -51,7 +44,7 @@ export function evaluateCalculator(inputs: CalculatorInputs): CalculatorOutcome 
   const { section, density, billetDiameterMm, billetLengthMm, cavities, barLengthMm, pieces } = values;
 
   const kgPerM = given(kgPerMetre, section?.areaMm2, density);
-  const billet = given(billetWeight, billetDiameterMm, billetLengthMm, density);
+  const billet = given(cylinderWeight, 'Billet', billetDiameterMm, billetLengthMm, density);
   const usable = given(usableWeight, billet?.value, values.discardPercent);
   const perBillet = given(lengthPerBillet, usable?.value, kgPerM);
   const perCavity = given(lengthPerCavity, perBillet?.value, cavities);

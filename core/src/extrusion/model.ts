@@ -1,6 +1,8 @@
 import { formatCount, formatPlain, formatSize } from '../numbers';
 import { POINTS_FIELD, SECTION_SIZE_FIELDS, SHAPES } from '../sections';
 import { figureText, type Fact, type Summary, type ToolModel } from '../tools';
+import { densityText, knownFacts, productName } from '../tools/facts';
+import { given } from '../tools/worked';
 import { evaluateCalculator, type CalculatorOutcome } from './evaluate';
 import {
   blankCalculatorInputs,
@@ -10,30 +12,28 @@ import {
 } from './inputs';
 
 function ownFacts({ material, unit }: CalculatorInputs, outcome: CalculatorOutcome): Fact[] {
-  const fact = (label: string, value: number | undefined, format: (value: number) => string): Fact[] =>
-    value === undefined ? [] : [{ label, text: format(value) }];
-  const size = (sizeMm: number): string => formatSize(sizeMm, unit);
-  const press = [
-    ...fact(LABELS.billetDiameter, outcome.billetDiameterMm, size),
-    ...fact(LABELS.billetLength, outcome.billetLengthMm, size),
-    ...fact(LABELS.containerDiameter, outcome.containerDiameterMm, size),
-    ...fact(LABELS.cavities, outcome.cavities, formatCount),
-    ...fact('Discard and skin', outcome.discardPercent, (percent) => `${formatPlain(percent)} %`),
-  ];
-  return [
-    { label: 'Material', text: material.name },
-    ...fact(LABELS.density, outcome.density, (density) => `${formatPlain(density)} g/cm³`),
-    ...(outcome.billetDiameterMm === undefined && outcome.containerDiameterMm === undefined ? [] : press),
-    ...fact(LABELS.barLength, outcome.barLengthMm, size),
-    ...fact(LABELS.pieces, outcome.pieces, formatCount),
-  ];
+  const size = (sizeMm: number | undefined): string | undefined => given(formatSize, sizeMm, unit);
+  const press = {
+    [LABELS.billetDiameter]: size(outcome.billetDiameterMm),
+    [LABELS.billetLength]: size(outcome.billetLengthMm),
+    [LABELS.containerDiameter]: size(outcome.containerDiameterMm),
+    [LABELS.cavities]: given(formatCount, outcome.cavities),
+    'Discard and skin': given((percent: number) => `${formatPlain(percent)} %`, outcome.discardPercent),
+  };
+  return knownFacts({
+    Material: material.name,
+    [LABELS.density]: given(densityText, outcome.density),
+    ...(outcome.billetDiameterMm || outcome.containerDiameterMm ? press : {}),
+    [LABELS.barLength]: size(outcome.barLengthMm),
+    [LABELS.pieces]: given(formatCount, outcome.pieces),
+  });
 }
 
 function summarise(inputs: CalculatorInputs, outcome: CalculatorOutcome): Summary | undefined {
   const { section, kgPerM, figures, warnings, picture } = outcome;
   if (!section || kgPerM === undefined) return undefined;
   return {
-    subject: `${section.name}, ${inputs.material.name}`,
+    subject: productName(section, inputs.material),
     headline: figureText(figures[0]),
     inputs: [...section.facts(), ...ownFacts(inputs, outcome)],
     results: figures,

@@ -1,8 +1,6 @@
-import { formatSize, isBelow, parseCount, parseDensity, parsePercent, type EntryReader, type Unit } from '../numbers';
+import { formatSize, isBelow, parseCount, parseDensity, parseLoss, type EntryReader, type Unit } from '../numbers';
 import { readSection, type Section } from '../sections';
 import { CALCULATOR_LABELS as LABELS, MOST_CAVITIES, type CalculatorInputs } from './inputs';
-
-const MOST_DISCARD_PERCENT = 50;
 
 /** The typed values. Each is absent while its field is empty or refused. */
 export interface CalculatorValues {
@@ -36,7 +34,7 @@ export function readValues(inputs: CalculatorInputs, reader: EntryReader): Calcu
     billetDiameterMm,
     billetLengthMm: reader.size('billetLength', { need: LABELS.billetLength }),
     cavities: reader.number('cavities', (text) => parseCount(text, MOST_CAVITIES), { need: LABELS.cavities }),
-    discardPercent: reader.number('discard', (text) => parsePercent(text, MOST_DISCARD_PERCENT), { otherwise: 0 }),
+    discardPercent: reader.number('discard', parseLoss, { otherwise: 0 }),
     containerDiameterMm: readContainer(reader, billetDiameterMm, inputs.unit),
     barLengthMm: reader.size('barLength', { need: reader.isEmpty('pieces') ? undefined : LABELS.barLength }),
     pieces: reader.number('pieces', parseCount),

@@ -1,8 +1,8 @@
 import { formatArea, formatNumber, fromMm, KG_PER_LB, M_PER_FT, type Unit } from '../numbers';
 import type { Section } from '../sections';
 import type { Figure } from '../tools';
+import { sums, worked } from '../tools/worked';
 import { kgPerMetre } from './weights';
-import { term, worked } from './worked';
 
 function weightFigures(areaMm2: number, density: number, unit: Unit): Figure[] {
   const kgPerM = kgPerMetre(areaMm2, density);
@@ -14,7 +14,7 @@ function weightFigures(areaMm2: number, density: number, unit: Unit): Figure[] {
       value: kgPerM,
       unit: 'kg/m',
       words: 'area × density ÷ 1000',
-      numbers: () => `${term(areaMm2)} mm² × ${term(density)} g/cm³ ÷ 1000`,
+      numbers: () => sums`${areaMm2} mm² × ${density} g/cm³ ÷ 1000`,
     }),
     worked({
       id: 'kgPerFt',
@@ -22,7 +22,7 @@ function weightFigures(areaMm2: number, density: number, unit: Unit): Figure[] {
       value: kgPerFt,
       unit: 'kg/ft',
       words: `weight per metre × ${M_PER_FT}`,
-      numbers: () => `${term(kgPerM)} kg/m × ${M_PER_FT}`,
+      numbers: () => sums`${kgPerM} kg/m × ${M_PER_FT}`,
     }),
   ];
   if (unit === 'mm') return metric;
@@ -32,7 +32,7 @@ function weightFigures(areaMm2: number, density: number, unit: Unit): Figure[] {
     value: kgPerFt / KG_PER_LB,
     unit: 'lb/ft',
     words: `weight per foot ÷ ${KG_PER_LB}`,
-    numbers: () => `${term(kgPerFt)} kg/ft ÷ ${KG_PER_LB}`,
+    numbers: () => sums`${kgPerFt} kg/ft ÷ ${KG_PER_LB}`,
   });
   return [...metric, pounds];
 }
@@ -60,6 +60,6 @@ export function circleFigure({ circumscribingCircle: { radius } }: Section, unit
     unit: 'mm',
     hint: unit === 'inch' ? `${formatNumber(fromMm(2 * radius, unit), 3)} in` : undefined,
     words: '2 × radius of the smallest circle that holds the section',
-    numbers: () => `2 × ${term(radius)} mm`,
+    numbers: () => sums`2 × ${radius} mm`,
   });
 }

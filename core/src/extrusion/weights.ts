@@ -1,4 +1,6 @@
 import { circleArea } from '../geometry';
+import type { Figure } from '../tools';
+import { sums, worked } from '../tools/worked';
 
 /** Density is in g/cm³ throughout. */
 export function kgPerMetre(areaMm2: number, density: number): number {
@@ -6,6 +8,20 @@ export function kgPerMetre(areaMm2: number, density: number): number {
 }
 
 /** The weight of a billet or of a mould's log. */
-export function cylinderKg(diameterMm: number, lengthMm: number, density: number): number {
-  return (kgPerMetre(circleArea(diameterMm), density) * lengthMm) / 1000;
+export function cylinderWeight(
+  name: 'Billet' | 'Mould',
+  diameterMm: number,
+  lengthMm: number,
+  density: number,
+): Figure {
+  const noun = name.toLowerCase();
+  return worked({
+    id: `${noun}Kg`,
+    label: `${name} weight`,
+    value: (kgPerMetre(circleArea(diameterMm), density) * lengthMm) / 1000,
+    unit: 'kg',
+    hint: name === 'Mould' ? 'Of metal in one mould' : undefined,
+    words: `π/4 × ${noun} diameter² × ${noun} length × density ÷ 1,000,000`,
+    numbers: () => sums`π/4 × ${diameterMm}² × ${lengthMm} × ${density} ÷ 1,000,000`,
+  });
 }

@@ -1,4 +1,5 @@
 import { formatContent, formatContentRange, gradeLimits, limitTable, type Alloy, type Chemistry } from '../grades';
+import { formatCounted } from '../numbers';
 import { checkLimit, isBroken, type LimitCheck } from './check-limit';
 import { findDoubts, unmeasuredMinimums } from './doubts';
 import { contentByDifference, type AlloyReading } from './reading';
@@ -55,7 +56,7 @@ export function isMet({ verdict }: Pick<GradeCheck, 'verdict'>): boolean {
 export function coverageText({ limits }: GradeCheck<Chemistry>): string {
   const checked = limits.filter(({ found }) => found).length;
   const total = limits.filter(({ limit, found }) => found || !limit.implied).length;
-  return `${checked} of ${total} ${total === 1 ? 'limit' : 'limits'} checked`;
+  return `${checked} of ${formatCounted(total, 'limit')} checked`;
 }
 
 /** The grade's elements that the reading lacks, but for its remainder. */

@@ -1,7 +1,7 @@
 import { formatPlain, parseNumber, parsePercent, toAscii, type Parsed } from '../numbers';
 import type { Measurement } from './reading';
 
-export type ParsedMeasurement = Exclude<Parsed, { status: 'ok' }> | { status: 'ok'; value: Measurement };
+type ParsedMeasurement = Exclude<Parsed, { status: 'ok' }> | { status: 'ok'; value: Measurement };
 export type ContentUnit = '%' | 'ppm';
 
 const LONGEST_MEASUREMENT = 60;

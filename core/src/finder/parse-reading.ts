@@ -8,7 +8,7 @@ export interface ReadingRow {
   text: string;
 }
 
-export interface ParsedReading {
+interface ParsedReading {
   /** Absent while nothing is measured or anything is refused: a verdict on part of a reading could pass the wrong metal. */
   reading?: AlloyReading;
   /** By element, or under `total`. */
@@ -16,7 +16,7 @@ export interface ParsedReading {
 }
 
 /** Analysers do not normalise exactly. */
-const HIGHEST_TOTAL = 101;
+export const HIGHEST_TOTAL_PCT = 101;
 
 export function parseReading(rows: readonly ReadingRow[]): ParsedReading {
   const reading = new Map<string, Measurement>();
@@ -37,8 +37,8 @@ export function parseReading(rows: readonly ReadingRow[]): ParsedReading {
   }
 
   const least = totalContent(reading, [...reading.keys()]).min;
-  if (isAbove(least, HIGHEST_TOTAL)) {
-    problems.total = `The values add up to ${formatContent(least)} %, more than ${HIGHEST_TOTAL}`;
+  if (isAbove(least, HIGHEST_TOTAL_PCT)) {
+    problems.total = `The values add up to ${formatContent(least)} %, more than ${HIGHEST_TOTAL_PCT}`;
   }
   if (Object.keys(problems).length > 0 || reading.size === (balance ? 1 : 0)) return { problems };
   if (balance) reading.set(balance, { kind: 'balance', ...contentByDifference(reading, [balance]) });

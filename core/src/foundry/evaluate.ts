@@ -1,7 +1,8 @@
-import { given } from '../extrusion/worked';
+import { cylinderWeight } from '../extrusion';
 import { EntryReader, floorCount, formatAmount, formatCount, isAbove } from '../numbers';
 import type { Outcome } from '../tools';
-import { balanceFigures, chargeForMoulds, fullCharge, mouldsFilled, mouldWeight, yieldOfLosses } from './heat-figures';
+import { given } from '../tools/worked';
+import { balanceFigures, chargeForMoulds, fullCharge, mouldsFilled, yieldOfLosses } from './heat-figures';
 import type { FoundryInputs } from './inputs';
 import { balanceMetal, type MetalBalance } from './losses';
 import { readSetup, type FoundrySetup } from './read-setup';
@@ -37,7 +38,7 @@ export function evaluateFoundry(inputs: FoundryInputs): FoundryOutcome {
   const { capacityKg, moulds, losses } = setup;
 
   const yielded = given(yieldOfLosses, losses);
-  const mould = given(mouldWeight, setup.mouldDiaMm, setup.mouldLenMm, setup.density);
+  const mould = given(cylinderWeight, 'Mould', setup.mouldDiaMm, setup.mouldLenMm, setup.density);
   const charge = reader.isEmpty('moulds')
     ? given(fullCharge, capacityKg)
     : given(chargeForMoulds, capacityKg, moulds, mould?.value);

@@ -1,21 +1,7 @@
-import { cylinderKg } from '../extrusion';
-import { worked } from '../extrusion/worked';
 import { floorCount, formatFixed, formatPercent, formatPlain } from '../numbers';
 import type { Figure } from '../tools';
+import { sums, worked } from '../tools/worked';
 import { inStepOrder, shareLeft, type LossPercents, type MetalBalance, type StepLoss } from './losses';
-import { sums } from './working';
-
-export function mouldWeight(diameterMm: number, lengthMm: number, density: number): Figure {
-  return worked({
-    id: 'mouldKg',
-    label: 'Mould weight',
-    value: cylinderKg(diameterMm, lengthMm, density),
-    unit: 'kg',
-    hint: 'Of metal in one mould',
-    words: 'π/4 × mould diameter² × mould length × density ÷ 1,000,000',
-    numbers: () => sums`π/4 × ${diameterMm}² × ${lengthMm} × ${density} ÷ 1,000,000`,
-  });
-}
 
 const CHARGE = { id: 'chargeKg', label: 'Charge per heat', unit: 'kg' };
 

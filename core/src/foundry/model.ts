@@ -1,10 +1,10 @@
 import { formatAmount, formatCount, formatPlain, formatSize, sizeText, type Unit } from '../numbers';
 import { figureText, type Fact, type Summary, type SummaryTable, type ToolModel } from '../tools';
+import { densityText, knownFacts } from '../tools/facts';
 import { evaluateFoundry, type FoundryOutcome } from './evaluate';
 import { blankFoundry, foundryInputsSchema, type FoundryInputs } from './inputs';
 import { LOSS_STEPS, type MetalBalance } from './losses';
 import type { FoundrySetup } from './read-setup';
-import { knownFacts } from './working';
 
 /** "Ø150 × 1300 mm". */
 export function cylinderText(
@@ -52,7 +52,7 @@ function summarise(inputs: FoundryInputs, outcome: FoundryOutcome): Summary | un
   if (figures.length === 0) return undefined;
   const alloy = knownFacts({
     Alloy: inputs.material.name,
-    Density: setup.density && `${formatPlain(setup.density)} g/cm³`,
+    Density: setup.density && densityText(setup.density),
   });
   return {
     subject: `${chargeKg ? `${formatAmount(chargeKg)} kg heat` : 'Heat'}, ${inputs.material.name}`,

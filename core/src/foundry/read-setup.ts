@@ -1,17 +1,15 @@
 import {
-  roundTo,
   isAbove,
+  MOST_LOSS_PCT,
   parseCount,
   parseDensity,
-  parsePercent,
+  parseLoss,
   parseWeight,
+  roundTo,
   sum,
   type EntryReader,
-  type Parsed,
 } from '../numbers';
 import { LOSS_STEPS, type LossPercents, type LossStep } from './losses';
-
-const MOST_LOSS_PCT = 50;
 
 /** The typed values. Each is absent while its field is empty or refused. */
 export interface FoundrySetup {
@@ -25,8 +23,6 @@ export interface FoundrySetup {
   /** The parts of the steps that were split. */
   lossParts: Record<string, number>;
 }
-
-const parseLoss = (text: string): Parsed => parsePercent(text, MOST_LOSS_PCT);
 
 function readStep(reader: EntryReader, { id, parts }: LossStep, lossParts: Record<string, number>): number | undefined {
   const typed = parts.filter((part) => !reader.isEmpty(part.id));

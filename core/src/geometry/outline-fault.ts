@@ -7,7 +7,7 @@ import type { Contours, Point, Ring } from './types';
 /** Holes included. */
 export const MOST_OUTLINE_POINTS = 2000;
 
-export interface OutlineFault {
+interface OutlineFault {
   kind: 'too-many-points' | 'too-few-points' | 'no-area' | 'crosses' | 'touches' | 'hole-leaves' | 'holes-meet';
   /** A clause in lower case: "the outline crosses itself". */
   cause: string;

@@ -5,6 +5,9 @@ import type { Contours, Point, Ring } from './types';
 /** Sizes are kept to 6 decimals, so places nearer than this are one place. */
 export const SAME_PLACE_MM = 2e-6;
 
+/** One object, so that what is remembered by identity stays remembered. */
+export const NO_CONTOURS: Contours = { outline: [], holes: [] };
+
 /** The shoelace formula, above 0 for an anticlockwise ring. It works from the first point, so a far origin costs no digits. */
 export function signedRingArea(ring: Ring): number {
   let twice = 0;

@@ -16,7 +16,7 @@ export interface GradeLimit {
   implied?: boolean;
 }
 
-export interface LimitTable {
+interface LimitTable {
   /** All but the limit on others. */
   listed: GradeLimit[];
   others: GradeLimit;

@@ -1,7 +1,7 @@
 import { formatPlain } from '../numbers';
 import { isUnconfirmed, type Alloy, type ConfirmableField } from './alloy';
 
-export interface AlloyProperty {
+interface AlloyProperty {
   label: string;
   /** With its unit, or "not given". */
   text: string;

@@ -21,6 +21,19 @@ export function setEntry<T extends Entries>(entries: T, field: string, text: str
   };
 }
 
+/** Writes sizes into their fields, as the user would have typed them. An unknown one empties its field. */
+export function fillSizes<T extends Entries>(entries: T, sizesMm: Record<string, number | undefined>): T {
+  return Object.entries(sizesMm).reduce(
+    (filled, [field, sizeMm]) => setEntry(filled, field, sizeMm === undefined ? '' : sizeText(sizeMm, entries.unit)),
+    entries,
+  );
+}
+
+export function keepEntries<I extends Entries>(fresh: I, previous: I, fields: readonly string[]): I {
+  const kept = Object.entries(previous.rawEntries).filter(([field]) => fields.includes(field));
+  return { ...fresh, rawEntries: { ...fresh.rawEntries, ...Object.fromEntries(kept) } };
+}
+
 /** A converted size is read from the text first typed, so switching the unit never moves a result. */
 export function parseSizeEntry(entries: Entries, field: string, rules?: SizeRules): Parsed {
   const before = entries.typedBefore?.[field];

@@ -4,7 +4,7 @@ import type { Parsed, SizeRules } from './parse';
 /** A message for each field that is refused, by field name. */
 export type Problems = Record<string, string>;
 
-export interface WhenEmpty {
+interface WhenEmpty {
   /** The label under which an empty field is listed as still needed. */
   need?: string;
   /** The value of an empty field. */

@@ -28,12 +28,28 @@ export function formatAmount(value: number): string {
   return Math.abs(roundTo(value, 2)) >= 1000 ? formatFixed(value, 0) : formatNumber(value, 2);
 }
 
+export function amountDecimals(value: number): number {
+  return formatAmount(value).split('.')[1]?.length ?? 0;
+}
+
+/** An amount with every digit that it has, for one that other figures are worked from. */
+export function formatExactAmount(value: number): string {
+  let decimals = amountDecimals(value);
+  while (decimals < 9 && roundTo(value, decimals) !== value) decimals++;
+  return formatFixed(value, decimals);
+}
+
 export function formatPercent(percent: number): string {
   return formatNumber(percent, 2);
 }
 
 export function formatCount(count: number): string {
   return formatFixed(count, 0);
+}
+
+/** "1 bar", "20,000 parts". */
+export function formatCounted(count: number, noun: string, plural = `${noun}s`): string {
+  return `${formatCount(count)} ${count === 1 ? noun : plural}`;
 }
 
 /** As someone would type it: no grouping and no trailing zeros. */

@@ -5,7 +5,7 @@ import { otherUnit, toMm, type Unit } from './units';
 
 export type Parsed = { status: 'empty' } | { status: 'invalid'; message: string } | { status: 'ok'; value: number };
 
-export interface NumberRules {
+interface NumberRules {
   /** Names the kind in a refusal: "Invalid weight: …". */
   noun: string;
   /** The field's own unit mark, which may follow the number. */
@@ -19,8 +19,9 @@ export interface NumberRules {
 }
 
 export const SMALLEST_SIZE_MM = 0.001;
-export const LARGEST_SIZE_MM = 1_000_000;
+const LARGEST_SIZE_MM = 1_000_000;
 export const DENSITY_RANGE = { min: 0.5, max: 23 };
+export const MOST_LOSS_PCT = 50;
 /** These bounds keep every product and quotient of typed numbers finite. */
 const SMALLEST_NUMBER = 1e-6;
 const LARGEST_NUMBER = 1_000_000_000;
@@ -73,6 +74,10 @@ export function parseSize(text: string, unit: Unit, rules: SizeRules = {}): Pars
 
 export function parsePercent(text: string, max = 100): Parsed {
   return parseNumber(text, { noun: 'percentage', mark: /%$/, zero: true, commaIsDecimal: true, max });
+}
+
+export function parseLoss(text: string): Parsed {
+  return parsePercent(text, MOST_LOSS_PCT);
 }
 
 export function parseCount(text: string, max?: number): Parsed {

@@ -23,7 +23,7 @@ export function toAscii(text: string): string {
     .trim();
 }
 
-export type Spelled = { value: number } | { cause: string };
+type Spelled = { value: number } | { cause: string };
 
 const DECIMAL = /^(\d+\.?\d*|\.\d+)$/;
 const FRACTION = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(\d+)$/;

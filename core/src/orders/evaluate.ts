@@ -1,9 +1,9 @@
 import type { CalculatorOutcome } from '../extrusion';
-import { given } from '../extrusion/worked';
 import type { FoundryOutcome } from '../foundry/evaluate';
 import { yieldOfLosses } from '../foundry/heat-figures';
 import { EntryReader, parseNumber, parseWeight, type Parsed } from '../numbers';
 import type { Outcome } from '../tools';
+import { given } from '../tools/worked';
 import { evaluateSection, evaluateSetup, type OrderInputs } from './inputs';
 import { findMismatches, type LinkMismatch } from './mismatches';
 import {

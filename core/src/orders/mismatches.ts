@@ -1,4 +1,5 @@
 import { formatPlain, isAbove, isBelow, setEntry } from '../numbers';
+import { densityText } from '../tools/facts';
 import { evaluateSection, evaluateSetup, withSectionMaterial, type OrderInputs } from './inputs';
 
 /** Where the linked section and setup disagree, and the change that settles it. */
@@ -21,7 +22,7 @@ export function findMismatches(inputs: OrderInputs): LinkMismatch[] {
   const mismatches: LinkMismatch[] = [];
 
   if (density && heatDensity && (material.ref?.id !== setup.inputs.material.ref?.id || differ(density, heatDensity))) {
-    const metal = (name: string, value: number): string => `${name} at ${formatPlain(value)} g/cm³`;
+    const metal = (name: string, value: number): string => `${name} at ${densityText(value)}`;
     mismatches.push({
       warning: `The materials differ: the section is ${metal(material.name, density)} and the foundry setup is ${metal(setup.inputs.material.name, heatDensity)}.`,
       remedy: 'Use the section’s material in both',

@@ -1,9 +1,8 @@
-import type { CalculatorInputs, CalculatorOutcome } from '../extrusion';
-import { given } from '../extrusion/worked';
 import { cylinderText, setupFacts } from '../foundry/model';
-import { knownFacts } from '../foundry/working';
-import { formatAmount, formatCount, formatPlain } from '../numbers';
+import { formatAmount, formatCount } from '../numbers';
 import { figureText, type MaterialChoice, type Summary, type ToolModel } from '../tools';
+import { densityText, knownFacts, productName } from '../tools/facts';
+import { given } from '../tools/worked';
 import { evaluateOrder, type OrderOutcome } from './evaluate';
 import { orderInputsSchema, type OrderInputs } from './inputs';
 import { quantityText } from './quantity';
@@ -12,24 +11,19 @@ function materialOf({ section, setup }: OrderInputs): MaterialChoice | undefined
   return (section ?? setup)?.inputs.material;
 }
 
-/** "Hex 17 mm, CW614N". */
-export function productName({ material }: CalculatorInputs, { section }: CalculatorOutcome): string | undefined {
-  return section && `${section.name}, ${material.name}`;
-}
-
 function summarise(inputs: OrderInputs, outcome: OrderOutcome): Summary | undefined {
   const { section, heat, quantity, billetKg, figures, warnings } = outcome;
   const ordered = quantityText(inputs, quantity);
   if (!ordered || figures.length === 0) return undefined;
 
-  const product = given(productName, inputs.section?.inputs, section);
+  const product = given(productName, section?.section, inputs.section?.inputs.material);
   const billetSize =
     inputs.section && cylinderText(section?.billetDiameterMm, section?.billetLengthMm, inputs.section.inputs.unit);
   const facts = knownFacts({
     Order: ordered,
     Section: section?.section?.name,
     Material: materialOf(inputs)?.name,
-    Density: section?.density && `${formatPlain(section.density)} g/cm³`,
+    Density: given(densityText, section?.density),
     'Weight per metre': section?.kgPerM && `${formatAmount(section.kgPerM)} kg/m`,
     Billet: billetKg === section?.billetKg ? billetSize : undefined,
     'Billet weight': billetKg && `${formatAmount(billetKg)} kg`,

@@ -1,15 +1,12 @@
-import { worked } from '../extrusion/worked';
 import { YIELD } from '../foundry/heat-figures';
 import { balanceMetal, shareLeft, type LossPercents, type ScrapFlags } from '../foundry/losses';
-import { sums } from '../foundry/working';
 import { ceilCount, formatAmount, formatCount, M_PER_FT } from '../numbers';
 import type { Figure } from '../tools';
+import { sums, worked, type FigureParts } from '../tools/worked';
 import type { Quantity, QuantityEntries } from './quantity';
 
-type Parts = Parameters<typeof worked>[0];
-
 /** The whole number that covers an exact quotient. */
-function covering({ value, words, numbers, ...parts }: Omit<Parts, 'unit'>): Figure {
+function covering({ value, words, numbers, ...parts }: Omit<FigureParts, 'unit'>): Figure {
   return worked({
     ...parts,
     value: Math.max(1, ceilCount(value)),

@@ -1,6 +1,6 @@
-import { given } from '../extrusion/worked';
 import { EntryReader, isAbove, parsePercent } from '../numbers';
 import type { Figure, Outcome } from '../tools';
+import { given } from '../tools/worked';
 import { readGoods, type Goods } from './goods';
 import type { QuoteInputs } from './inputs';
 import { currencyOf, parsePrice } from './money';

@@ -1,14 +1,21 @@
-import { given } from '../extrusion/worked';
 import { shareLeft } from '../foundry/losses';
-import { sums } from '../foundry/working';
-import { formatAmount, formatCount, formatSize, isAbove, parseCount, parseWeight, type EntryReader } from '../numbers';
+import {
+  formatAmount,
+  formatCounted,
+  formatSize,
+  isAbove,
+  parseCount,
+  parseWeight,
+  type EntryReader,
+} from '../numbers';
 import { evaluateOrder } from '../orders/evaluate';
 import { evaluateSection, type OrderInputs } from '../orders/inputs';
 import { evaluatesLink } from '../orders/link';
-import { productName } from '../orders/model';
 import { parseMetres, quantityText, readQuantity, type Quantity } from '../orders/quantity';
 import type { SectionPicture } from '../sections';
 import { componentModel } from '../stock';
+import { productName } from '../tools/facts';
+import { given, sums } from '../tools/worked';
 import type { QuoteInputs } from './inputs';
 
 /** What the customer gets, and the metal that it takes. */
@@ -46,7 +53,7 @@ function barsOf(
   const section = given(evaluateSection, inputs.section);
   const { metres, pieceLengthMm = section?.barLengthMm } = quantity;
   return {
-    item: given(productName, inputs.section?.inputs, section),
+    item: given(productName, section?.section, inputs.section?.inputs.material),
     ordered: quantityText(inputs, quantity),
     soldBy: inputs.basis,
     metres,
@@ -92,8 +99,8 @@ function ofComponent({ component }: QuoteInputs): Reading {
   }
   const metres = (quantity * partLengthMm) / 1000;
   return {
-    item: `${section.name}, ${component.inputs.material.name}`,
-    ordered: `${formatCount(quantity)} ${quantity === 1 ? 'part' : 'parts'}`,
+    item: productName(section, component.inputs.material),
+    ordered: formatCounted(quantity, 'part'),
     soldBy: 'pieces',
     finishedKg: finishedKg ? quantity * finishedKg : metres * kgPerM,
     unweighed: !finishedKg,
@@ -121,7 +128,7 @@ function ofWeights(_: QuoteInputs, reader: EntryReader): Reading {
   if (isAbove(finishedKg, metalKg))
     return reader.refuse('finishedKg', 'Invalid weight: it is more than the metal used');
   return {
-    ordered: pieces ? `${formatCount(pieces)} ${pieces === 1 ? 'piece' : 'pieces'}` : `${formatAmount(finishedKg)} kg`,
+    ordered: pieces ? formatCounted(pieces, 'piece') : `${formatAmount(finishedKg)} kg`,
     soldBy: pieces ? 'pieces' : 'kg',
     finishedKg,
     metres,

@@ -1,11 +1,10 @@
 import * as z from 'zod';
 import { calculatorInputsSchema } from '../extrusion';
-import type { Unit } from '../numbers';
+import { keepEntries, type Unit } from '../numbers';
 import { orderInputsSchema } from '../orders/inputs';
 import { linkSchema } from '../orders/link';
 import { quantityEntriesSchema, withCutBars } from '../orders/quantity';
 import { componentInputsSchema } from '../stock';
-import { keepEntries } from './money';
 
 export const quoteInputsSchema = quantityEntriesSchema.extend({
   /** What is priced. The links of the other kinds stay, so that a look at another kind loses nothing. */

@@ -1,7 +1,7 @@
-import { knownFacts } from '../foundry/working';
 import { formatAmount } from '../numbers';
 import { orderModel } from '../orders/model';
 import { figureText, type MaterialChoice, type Summary, type ToolModel } from '../tools';
+import { knownFacts } from '../tools/facts';
 import { evaluateQuote, type QuoteOutcome } from './evaluate';
 import { blankQuote, quoteInputsSchema, withLastRates, type QuoteInputs } from './inputs';
 

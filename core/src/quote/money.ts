@@ -1,8 +1,8 @@
-import { worked } from '../extrusion/worked';
 import { formatFixed, formatNumber, parseNumber, type Entries, type Parsed } from '../numbers';
 import type { Figure } from '../tools';
+import { worked, type FigureParts } from '../tools/worked';
 
-type MoneyParts = Omit<Parameters<typeof worked>[0], 'unit' | 'format'>;
+type MoneyParts = Omit<FigureParts, 'unit' | 'format'>;
 
 /** ISO 4217 gives these no minor unit, or one of a thousandth. */
 const WHOLE = /^(BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF)$/;
@@ -39,9 +39,4 @@ export function rateFigure(parts: MoneyParts, currency: string, per: string): Fi
     unit: `${currency}/${per}`,
     format: (rate) => formatNumber(rate, moneyDecimals(currency)),
   });
-}
-
-export function keepEntries<I extends Entries>(fresh: I, previous: I, fields: readonly string[]): I {
-  const kept = Object.entries(previous.rawEntries).filter(([field]) => fields.includes(field));
-  return { ...fresh, rawEntries: { ...fresh.rawEntries, ...Object.fromEntries(kept) } };
 }

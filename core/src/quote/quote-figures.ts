@@ -1,7 +1,6 @@
-import { worked } from '../extrusion/worked';
-import { sums } from '../foundry/working';
 import { formatPercent, formatPlain, roundTo } from '../numbers';
 import type { Figure } from '../tools';
+import { sums, worked } from '../tools/worked';
 import type { Goods } from './goods';
 import { moneyDecimals, moneyFigure, rateFigure } from './money';
 

@@ -13,7 +13,7 @@ export function setBoreEntry<T extends SectionEntries>(entries: T, field: BoreFi
   return setEntry(setEntry(entries, field === 'inner' ? 'wall' : 'inner', ''), field, text);
 }
 
-export interface TypedBore {
+interface TypedBore {
   field: BoreField;
   sizeMm: number;
 }

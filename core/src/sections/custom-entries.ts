@@ -1,4 +1,4 @@
-import { mapContours, type Contours, type Ring } from '../geometry';
+import { mapContours, NO_CONTOURS, type Contours } from '../geometry';
 import { roundTo, setEntry } from '../numbers';
 import { formatPointList, LONGEST_LIST, parsePointList } from './point-list';
 import { rememberRecent } from './remember';
@@ -6,8 +6,6 @@ import type { SectionEntries } from './section-entries';
 
 export const POINTS_FIELD = 'points';
 
-const NO_POINTS: Ring = [];
-const NO_HOLES: Ring[] = [];
 const parsed = rememberRecent<Contours | string>();
 const formatted = rememberRecent<string>();
 
@@ -20,7 +18,7 @@ export function customContours({
   holes,
 }: SectionEntries): Contours | string {
   const text = rawEntries[POINTS_FIELD] ?? '';
-  if (!/\S/.test(text)) return { outline: outline ?? NO_POINTS, holes: holes ?? NO_HOLES };
+  if (!/\S/.test(text)) return { outline: outline ?? NO_CONTOURS.outline, holes: holes ?? NO_CONTOURS.holes };
   return parsed([text, pointsUnit], () => parsePointList(text, pointsUnit));
 }
 

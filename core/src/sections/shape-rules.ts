@@ -6,7 +6,7 @@ import type { ShapeField } from './shape';
 export type Dims<Name extends string> = Record<Name, number>;
 
 /** A bound that the other sizes put on one field. */
-export interface SizeBound<Name extends string> {
+interface SizeBound<Name extends string> {
   field: Name;
   must: 'under' | 'at most';
   limitMm: number;

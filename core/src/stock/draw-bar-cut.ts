@@ -7,7 +7,7 @@ import type { BarCut } from './bars';
 const NARROWEST_BLOCK = 3;
 const GAP = 1;
 
-export interface BarStretch {
+interface BarStretch {
   label: 'Parts' | 'Offcut' | 'Remnant';
   text: string;
   /** An SVG path to fill. */

@@ -1,7 +1,16 @@
 import type { ComponentResult } from '../api';
-import { formatSize, fromMm, otherUnit, parseSizeEntry, setEntry, switchUnit, toMm, type Unit } from '../numbers';
+import {
+  fillSizes,
+  formatSize,
+  fromMm,
+  otherUnit,
+  parseSizeEntry,
+  setEntry,
+  switchUnit,
+  toMm,
+  type Unit,
+} from '../numbers';
 import { SECTION_SIZE_FIELDS, SHAPES, type ShapeId } from '../sections';
-import { fillSizes } from '../tracing/fill-sizes';
 import type { PixelSize } from '../tracing/viewport';
 import { COMPONENT_SIZE_FIELDS, type ComponentInputs, type Envelope } from './inputs';
 import { centredBox, type PartBox } from './part-box';

@@ -1,15 +1,16 @@
-import { term, worked } from '../extrusion/worked';
 import {
   formatAmount,
   formatCount,
+  formatCounted,
   formatPercent,
+  formatSize,
   M_PER_FT,
   sizeText,
   UNIT_MARK,
-  formatSize,
   type Unit,
 } from '../numbers';
 import type { Figure } from '../tools';
+import { sums, worked } from '../tools/worked';
 import type { Batch } from './read-batch';
 
 function cutLength({ cutLengthMm, partLengthMm = 0, allowanceMm = 0 }: Batch, unit: Unit): Figure | undefined {
@@ -36,7 +37,7 @@ function partsToCut({ partsToCut, quantity = 0, rejectPct }: Batch): Figure | un
     hint: `${formatCount(partsToCut - quantity)} for rejects`,
     format: formatCount,
     words: 'quantity ÷ (1 − rejects), rounded up',
-    numbers: () => `${quantity} ÷ (1 − ${term(rejectPct)} %)`,
+    numbers: () => sums`${quantity} ÷ (1 − ${rejectPct} %)`,
   });
 }
 
@@ -49,7 +50,7 @@ function totalLength({ totalLengthM, partsToCut = 0, cutLengthMm = 0 }: Batch, u
     unit: 'm',
     hint: unit === 'inch' ? `${formatAmount(totalLengthM / M_PER_FT)} ft` : 'Without remnants',
     words: 'parts × cut length ÷ 1000',
-    numbers: () => `${partsToCut} × ${term(cutLengthMm)} mm ÷ 1000`,
+    numbers: () => sums`${partsToCut} × ${cutLengthMm} mm ÷ 1000`,
   });
 }
 
@@ -62,7 +63,7 @@ function totalWeight({ totalKg, totalLengthM = 0, kgPerM = 0 }: Batch): Figure |
     unit: 'kg',
     hint: `At ${formatAmount(kgPerM)} kg/m`,
     words: 'total length × weight per metre',
-    numbers: () => `${term(totalLengthM)} m × ${term(kgPerM)} kg/m`,
+    numbers: () => sums`${totalLengthM} m × ${kgPerM} kg/m`,
   });
 }
 
@@ -76,7 +77,7 @@ function partsPerBar({ cut }: Batch): Figure | undefined {
     hint: 'After the remnant',
     format: formatCount,
     words: '(bar length − remnant) ÷ cut length, rounded down',
-    numbers: () => `(${term(cut.barLengthMm)} mm − ${term(cut.remnantMm)} mm) ÷ ${term(cut.cutLengthMm)} mm`,
+    numbers: () => sums`(${cut.barLengthMm} mm − ${cut.remnantMm} mm) ÷ ${cut.cutLengthMm} mm`,
   });
 }
 
@@ -88,7 +89,7 @@ function barsToBuy({ bars, cut, partsToCut = 0 }: Batch): Figure | undefined {
     label: 'Bars to buy',
     value: bars,
     unit: '',
-    hint: `${formatCount(spare)} ${spare === 1 ? 'part' : 'parts'} to spare`,
+    hint: `${formatCounted(spare, 'part')} to spare`,
     format: formatCount,
     words: 'parts ÷ parts per bar, rounded up',
     numbers: () => `${partsToCut} ÷ ${cut.partsPerBar}`,
@@ -104,7 +105,7 @@ function barsWeight({ barsKg, cut, bars = 0, kgPerM = 0 }: Batch): Figure | unde
     unit: 'kg',
     hint: 'In whole bars',
     words: 'bars × bar length × weight per metre',
-    numbers: () => `${bars} × ${term(cut.barLengthMm / 1000)} m × ${term(kgPerM)} kg/m`,
+    numbers: () => sums`${bars} × ${cut.barLengthMm / 1000} m × ${kgPerM} kg/m`,
   });
 }
 
@@ -118,7 +119,7 @@ function swarf({ finishedKg, totalKg, partsToCut = 0 }: Batch): Figure | undefin
     unit: 'kg',
     hint: `${formatPercent((swarfKg / totalKg) * 100)} % of total weight`,
     words: 'total weight − parts × finished weight',
-    numbers: () => `${term(totalKg)} kg − ${partsToCut} × ${term(finishedKg)} kg`,
+    numbers: () => sums`${totalKg} kg − ${partsToCut} × ${finishedKg} kg`,
   });
 }
 

@@ -1,6 +1,7 @@
-import { EntryReader, formatAmount, formatCount, formatPlain, formatSize, isBelow } from '../numbers';
+import { EntryReader, formatAmount, formatCount, formatCounted, formatPlain, formatSize, isBelow } from '../numbers';
 import { SHAPES, type SectionPicture } from '../sections';
 import type { Fact, Outcome, Summary, ToolModel } from '../tools';
+import { densityText, knownFacts, productName } from '../tools/facts';
 import { partEnvelopeMm } from './estimate';
 import { batchFigures } from './figures';
 import {
@@ -14,7 +15,7 @@ import {
 import { readBatch, type Batch } from './read-batch';
 import { PRINTED_SLACK_MM } from './stock-sizes';
 
-export interface ComponentOutcome extends Outcome, Batch {
+interface ComponentOutcome extends Outcome, Batch {
   /** The part's own sizes in millimetres, where they came from an image. */
   part?: Envelope;
   picture?: SectionPicture;
@@ -52,27 +53,25 @@ function evaluate(inputs: ComponentInputs): ComponentOutcome {
 
 function batchFacts({ material, unit }: ComponentInputs, batch: Batch): Fact[] {
   const { partLengthMm = 0, allowanceMm = 0, quantity = 0, density = 0, rejectPct, finishedKg, cut } = batch;
-  const texts = {
+  return knownFacts({
     [LABELS.partLength]: formatSize(partLengthMm, unit),
     [LABELS.allowance]: formatSize(allowanceMm, unit),
     [LABELS.quantity]: formatCount(quantity),
     Rejects: rejectPct && `${formatPlain(rejectPct)} %`,
     Material: material.name,
-    [LABELS.density]: `${formatPlain(density)} g/cm³`,
+    [LABELS.density]: densityText(density),
     [LABELS.barLength]: cut && formatSize(cut.barLengthMm, unit),
     [LABELS.remnant]: cut && formatSize(cut.remnantMm, unit),
     [LABELS.finishedWeight]: finishedKg && `${formatPlain(finishedKg * 1000)} g`,
-  };
-  return Object.entries(texts).flatMap(([label, text]) => (text ? [{ label, text }] : []));
+  });
 }
 
 function summarise(inputs: ComponentInputs, outcome: ComponentOutcome): Summary | undefined {
   const { section, quantity, totalKg, bars, barsKg = totalKg, figures, warnings, picture } = outcome;
   if (!section || !quantity || !barsKg) return undefined;
-  const counted = (count: number, noun: string): string => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
   return {
-    subject: `${counted(quantity, 'part')} from ${section.name}, ${inputs.material.name}`,
-    headline: `${bars ? `${counted(bars, 'bar')}, ` : ''}${formatAmount(barsKg)} kg`,
+    subject: `${formatCounted(quantity, 'part')} from ${productName(section, inputs.material)}`,
+    headline: `${bars ? `${formatCounted(bars, 'bar')}, ` : ''}${formatAmount(barsKg)} kg`,
     inputs: [...section.facts(), ...batchFacts(inputs, outcome)],
     results: figures,
     warnings,

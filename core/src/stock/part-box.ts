@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { distanceBetween, midpointOf, movePoint, pointOnCircle, ORIGIN, type Point } from '../geometry';
-import { pointSchema } from '../tracing/tracing';
+import { distanceBetween, midpointOf, movePoint, ORIGIN, pointOnCircle, pointSchema, type Point } from '../geometry';
 import { centreOfCanvas, type PixelSize } from '../tracing/viewport';
 
 const SMALLEST_BOX_PX = 4;

@@ -7,16 +7,14 @@ import {
   isBelow,
   parseCount,
   parseDensity,
+  parseLoss,
   parseNumber,
-  parsePercent,
   type EntryReader,
   type Unit,
 } from '../numbers';
 import { readSection, type Section } from '../sections';
 import { divideBar, partsToMake, type BarCut } from './bars';
 import { COMPONENT_LABELS as LABELS, type ComponentInputs } from './inputs';
-
-const MOST_REJECT_PCT = 50;
 
 /** A batch in plain numbers. Each is absent while anything that it depends on is empty or refused. */
 export interface Batch {
@@ -76,7 +74,7 @@ export function readBatch(inputs: ComponentInputs, reader: EntryReader): Batch {
   const typedLengthMm = reader.size('partLength', { need: LABELS.partLength });
   const allowanceMm = reader.size('allowance', { zero: true, otherwise: 0 });
   const quantity = reader.number('quantity', parseCount, { need: LABELS.quantity });
-  const rejectPct = reader.number('rejects', (text) => parsePercent(text, MOST_REJECT_PCT), { otherwise: 0 });
+  const rejectPct = reader.number('rejects', parseLoss, { otherwise: 0 });
   const density = reader.number('density', parseDensity, { need: LABELS.density });
 
   const withAllowanceMm = allowanceMm === undefined ? undefined : typedLengthMm && typedLengthMm + allowanceMm;

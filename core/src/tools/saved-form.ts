@@ -23,7 +23,7 @@ export function toSavedForm<I extends Entries, O extends Outcome>(model: ToolMod
   };
 }
 
-export type Reopened<I> = { ok: true; inputs: I } | { ok: false; reason: string };
+type Reopened<I> = { ok: true; inputs: I } | { ok: false; reason: string };
 
 export const NEEDS_NEWER_APP = 'It was saved by a newer Billetwise. Update the app to open it.';
 

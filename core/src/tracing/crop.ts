@@ -52,7 +52,7 @@ export function dragCrop(crop: Crop, from: Point, to: Point, reach: Point): Crop
 }
 
 /** In the order that takes least memory: cut `area` from the unturned image, resize to each size, then turn. */
-export interface CropPlan {
+interface CropPlan {
   area: PixelSize & { originX: number; originY: number };
   resizes: PixelSize[];
   degrees: number;

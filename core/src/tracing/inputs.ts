@@ -1,12 +1,11 @@
 import * as z from 'zod';
 import type { DrawingResult } from '../api';
 import { calculatorInputsFromSection, type CalculatorInputs } from '../extrusion';
-import { contoursArea, distanceBetween, type Contours, type Ring } from '../geometry';
-import { setEntry, type Unit } from '../numbers';
+import { contoursArea, distanceBetween, NO_CONTOURS, type Contours } from '../geometry';
+import { fillSizes, setEntry, type Unit } from '../numbers';
 import { blankSectionEntries, readSection, sectionEntriesSchema, setContours, type Section } from '../sections';
 import { rememberRecent } from '../sections/remember';
 import { chooseMaterial, GENERIC_BRASS, materialChoiceSchema } from '../tools';
-import { fillSizes } from './fill-sizes';
 import { isPoseOf, layOver, withTrueArea } from './standard-shape';
 import { placementSchema, type Tracing } from './tracing';
 import type { PixelSize } from './viewport';
@@ -32,8 +31,6 @@ export type DrawingInputs = z.infer<typeof drawingInputsSchema>;
 
 /** The share of its area that a faceted outline may differ from the shape that it was drawn from. */
 const FACETS_COST = 0.01;
-const NO_POINTS: Ring = [];
-const NO_HOLES: Ring[] = [];
 const remembered = rememberRecent<Contours>();
 
 export function blankDrawingInputs(unit: Unit): DrawingInputs {
@@ -70,7 +67,7 @@ export function drawingFromResult(before: DrawingInputs, photoId: string, result
 
 /** What the outline editor shows. A typed shape has nothing to edit, unless there is a traced outline to lay it on. */
 export function tracingOf(inputs: DrawingInputs, section: Section | undefined): Tracing | undefined {
-  const { shape, outline = NO_POINTS, holes = NO_HOLES, toImage, unscaled, suggestion } = inputs;
+  const { shape, outline = NO_CONTOURS.outline, holes = NO_CONTOURS.holes, toImage, unscaled, suggestion } = inputs;
   const traced = { outline, holes, toImage, unscaled, suggestion };
   if (shape === 'custom') return traced;
   if (unscaled || outline.length === 0) return undefined;

@@ -2,11 +2,10 @@ import { expect, test } from 'vitest';
 import type { DrawingResult } from '../api';
 import { calculatorModel } from '../extrusion';
 import { findOutlineFault, rectangleRing } from '../geometry';
-import { setEntry } from '../numbers';
+import { fillSizes, setEntry } from '../numbers';
 import { readSection } from '../sections';
 import { reopenInputs, toSavedForm } from '../tools';
 import { movePart } from './edits';
-import { fillSizes } from './fill-sizes';
 import {
   calculatorInputsFromDrawing,
   drawingFromResult,

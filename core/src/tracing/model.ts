@@ -1,14 +1,15 @@
 import { kgPerMetre, sectionFigures } from '../extrusion';
-import { EntryReader, formatPlain, parseDensity } from '../numbers';
+import { EntryReader, parseDensity } from '../numbers';
 import { readSection, SECTION_SIZE_FIELDS, type Section, type SectionPicture } from '../sections';
 import { figureText, type Outcome, type Summary, type ToolModel } from '../tools';
+import { densityText, productName } from '../tools/facts';
 import { crossChecks, type CrossCheck } from './cross-check';
 import { blankDrawingInputs, drawingInputsSchema, tracingOf, type DrawingInputs } from './inputs';
 import type { Tracing } from './tracing';
 
 export const VERIFY_READING = 'Verify the outline and sizes against the drawing before you use them.';
 
-export interface DrawingOutcome extends Outcome {
+interface DrawingOutcome extends Outcome {
   section?: Section;
   density?: number;
   picture?: SectionPicture;
@@ -43,12 +44,12 @@ function summarise({ material, reading }: DrawingInputs, outcome: DrawingOutcome
   if (!section || density === undefined) return undefined;
   const doubts = outcome.crossChecks.filter(({ agrees }) => !agrees);
   return {
-    subject: `${section.name}, ${material.name}`,
+    subject: productName(section, material),
     headline: figureText(figures[0]),
     inputs: [
       ...section.facts(),
       { label: 'Material', text: material.name },
-      { label: 'Density', text: `${formatPlain(density)} g/cm³` },
+      { label: 'Density', text: densityText(density) },
       ...outcome.crossChecks.map(({ label, printed }) => ({ label: `${label} on the drawing`, text: printed })),
     ],
     results: figures,

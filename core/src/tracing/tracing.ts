@@ -1,8 +1,15 @@
 import * as z from 'zod';
-import { boundsOf, distanceBetween, mapContours, ORIGIN, ringsOf, SAME_PLACE_MM, type Contours } from '../geometry';
+import {
+  boundsOf,
+  distanceBetween,
+  mapContours,
+  ORIGIN,
+  pointSchema,
+  ringsOf,
+  SAME_PLACE_MM,
+  type Contours,
+} from '../geometry';
 import { affineSchema, applyAffine, composeAffine, invertAffine, type Affine } from './affine';
-
-export const pointSchema = z.object({ x: z.number(), y: z.number() });
 
 /** What ties an outline to the image that it came from. */
 export const placementSchema = z.object({

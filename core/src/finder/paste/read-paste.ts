@@ -6,7 +6,7 @@ import { readDown } from './down';
 import { readPairs } from './pairs';
 import { readCandidate, type Layout, type PastedReading } from './pasted';
 
-export interface PasteResult {
+interface PasteResult {
   readings: PastedReading[];
   /** Lines and columns that belong to no reading. */
   skipped: string[];

@@ -6,7 +6,7 @@ import { fitPlane, planeAt } from './fit';
 import { drawMarks } from './marks';
 
 /** In radians: first about the upright axis, then towards the viewer. */
-export interface BarTurn {
+interface BarTurn {
   yaw: number;
   pitch: number;
 }

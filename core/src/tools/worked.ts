@@ -1,12 +1,18 @@
 import { formatAmount, formatPlain } from '../numbers';
-import { figureText, type Figure } from '../tools';
+import { figureText, type Figure } from './tool-model';
 
-/** A number inside a formula, with the digits to reach the shown result on a pocket calculator. */
-export function term(value: number): string {
-  return formatPlain(Number(value.toPrecision(7)), 9);
+/** With the digits to reach the shown result on a pocket calculator. A large sum of money keeps its cents. */
+function term(value: number): string {
+  return Math.abs(value) < 10_000 ? formatPlain(Number(value.toPrecision(7)), 9) : formatPlain(value, 3);
 }
 
-interface FigureParts extends Pick<Figure, 'id' | 'label' | 'value' | 'unit' | 'hint'> {
+/** A formula with the user's numbers in it. */
+export function sums(words: TemplateStringsArray, ...parts: (number | string)[]): string {
+  const texts = parts.map((part) => (typeof part === 'number' ? term(part) : part));
+  return words.map((word, place) => word + (texts[place] ?? '')).join('');
+}
+
+export interface FigureParts extends Pick<Figure, 'id' | 'label' | 'value' | 'unit' | 'hint'> {
   format?: (value: number) => string;
   /** The formula in words, and with the user's numbers in it. */
   words: string;
