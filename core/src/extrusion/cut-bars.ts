@@ -1,4 +1,4 @@
-import { amountDecimals, ceilCount, floorCount, formatAmount, formatCount, formatPlain, roundTo } from '../numbers';
+import { amountDecimals, ceilCount, formatAmount, formatCount, formatPlain, piecesIn, roundTo } from '../numbers';
 import type { Figure } from '../tools';
 import { sums, worked } from '../tools/worked';
 
@@ -43,8 +43,8 @@ export function barsFromBillet(
   { barLengthMm, pieces }: Cut,
 ): Figure[] {
   const perCavityMm = perCavityM * 1000;
-  const perCavity = floorCount(perCavityMm / barLengthMm);
-  const usedMm = perCavity * barLengthMm;
+  const perCavity = piecesIn(perCavityMm, barLengthMm);
+  const usedMm = Math.min(perCavityMm, perCavity * barLengthMm);
   const bars = worked({
     id: 'barsPerBillet',
     label: 'Bars per billet',
@@ -60,7 +60,7 @@ export function barsFromBillet(
   const offcut = worked({
     id: 'offcutMm',
     label: 'Offcut per cavity',
-    value: Math.max(0, roundTo(perCavityMm - usedMm, 6)),
+    value: roundTo(perCavityMm - usedMm, 6),
     unit: 'mm',
     words: 'length per cavity − whole bars × bar length',
     numbers: () => sums`${formatPlain(perCavityMm)} mm − ${perCavity} × ${barLengthMm} mm`,

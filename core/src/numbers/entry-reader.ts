@@ -4,6 +4,10 @@ import type { Parsed, SizeRules } from './parse';
 /** A message for each field that is refused, by field name. */
 export type Problems = Record<string, string>;
 
+export function hasProblems({ problems }: { problems: Problems }): boolean {
+  return Object.keys(problems).length > 0;
+}
+
 interface WhenEmpty {
   /** The label under which an empty field is listed as still needed. */
   need?: string;

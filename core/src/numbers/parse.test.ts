@@ -112,6 +112,8 @@ describe('other kinds of number', () => {
 
   it('wants a whole count from 1', () => {
     expect(parseCount('20000')).toEqual(ok(20000));
+    expect(['20,000', '20 000', '1,00,000'].map((text) => parseCount(text))).toEqual([ok(2e4), ok(2e4), ok(1e5)]);
+    expect(parseCount('20.000')).toEqual(refused(/20 or 20000/));
     expect(parseCount('2.5')).toEqual(refused(/whole/));
     expect(parseCount('0')).toEqual(refused(/at least 1/));
     expect(parseCount('13', 12)).toEqual(refused(/at most 12/));

@@ -1,6 +1,6 @@
 import { formatCount, formatPlain } from './format';
 import { isAbove, isBelow } from './rounding';
-import { LONGEST_NUMBER, readSpelling, toAscii } from './spelling';
+import { eitherWay, LONGEST_NUMBER, readSpelling, toAscii } from './spelling';
 import { otherUnit, toMm, type Unit } from './units';
 
 export type Parsed = { status: 'empty' } | { status: 'invalid'; message: string } | { status: 'ok'; value: number };
@@ -80,8 +80,11 @@ export function parseLoss(text: string): Parsed {
   return parsePercent(text, MOST_LOSS_PCT);
 }
 
+/** A count has no decimals, so the comma of "20,000" can only group. A point could still do either. */
 export function parseCount(text: string, max?: number): Parsed {
-  return parseNumber(text, { noun: 'count', whole: true, min: 1, max });
+  const [typed, thousands, mark, rest] = /^([1-9]\d{0,2})([., ])(\d{3})$/.exec(toAscii(text)) ?? [];
+  if (typed && mark === '.') return refuse('count', eitherWay(typed));
+  return parseNumber(typed ? thousands + rest : text, { noun: 'count', whole: true, min: 1, max });
 }
 
 export function parseWeight(text: string, rules: Pick<NumberRules, 'zero' | 'max'> = {}): Parsed {

@@ -18,6 +18,12 @@ export function floorCount(value: number): number {
   return Math.floor(value + dustOf(value));
 }
 
+/** Sizes are kept to 6 decimals, so 66-2/3 mm is stored a hair long, and 45 of them must still make 3000. */
+export function piecesIn(lengthMm: number, pieceMm: number): number {
+  const nearest = Math.round(lengthMm / pieceMm);
+  return isAbove(pieceMm, roundTo(lengthMm / Math.max(1, nearest), 6)) ? floorCount(lengthMm / pieceMm) : nearest;
+}
+
 export function isAbove(value: number, limit: number): boolean {
   return value > limit + dustOf(limit);
 }

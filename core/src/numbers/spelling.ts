@@ -40,16 +40,17 @@ function readFraction([, whole, parts, per]: RegExpExecArray): Spelled {
   return { value: Number(whole ?? 0) + Number(parts) / Number(per) };
 }
 
+/** Why a number is refused whose one separator could mark decimals or thousands. */
+export function eitherWay(text: string): string {
+  return `${text} could be ${Number(text.replace(',', '.'))} or ${text.replace(/[.,]/, '')}; type the one you mean`;
+}
+
 /** Reads one unsigned ASCII number, all of it. */
 export function readSpelling(text: string, commaIsDecimal: boolean): Spelled {
   if (DECIMAL.test(text)) return { value: Number(text) };
   const fraction = FRACTION.exec(text);
   if (fraction) return readFraction(fraction);
-  if (!commaIsDecimal && COMMA_EITHER_WAY.test(text)) {
-    return {
-      cause: `${text} could be ${Number(text.replace(',', '.'))} or ${text.replace(',', '')}; type the one you mean`,
-    };
-  }
+  if (!commaIsDecimal && COMMA_EITHER_WAY.test(text)) return { cause: eitherWay(text) };
   if (COMMA_DECIMAL.test(text)) return { value: Number(text.replace(',', '.')) };
   if (!commaIsDecimal && COMMA_GROUPS.test(text)) return { value: Number(text.replace(/,/g, '')) };
   if (POINT_GROUPS.test(text)) return { value: Number(text.replace(/\./g, '').replace(',', '.')) };

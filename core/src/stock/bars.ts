@@ -1,4 +1,4 @@
-import { ceilCount, floorCount } from '../numbers';
+import { ceilCount, piecesIn, roundTo } from '../numbers';
 
 /** How one bar divides. A lathe parts off every piece, so the last one takes its allowance too. */
 export interface BarCut {
@@ -12,8 +12,8 @@ export interface BarCut {
 
 export function divideBar(barLengthMm: number, remnantMm: number, cutLengthMm: number): BarCut {
   const usableMm = barLengthMm - remnantMm;
-  const partsPerBar = floorCount(usableMm / cutLengthMm);
-  const offcutMm = Math.max(0, usableMm - partsPerBar * cutLengthMm);
+  const partsPerBar = piecesIn(usableMm, cutLengthMm);
+  const offcutMm = Math.max(0, roundTo(usableMm - partsPerBar * cutLengthMm, 6));
   return { barLengthMm, cutLengthMm, remnantMm, partsPerBar, offcutMm };
 }
 

@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import type { Entries, Problems, Unit } from '../numbers';
+import { hasProblems, type Entries, type Problems, type Unit } from '../numbers';
 import type { SectionPicture } from '../sections';
 import type { MaterialChoice } from './material-choice';
 
@@ -80,6 +80,6 @@ export function figureText({ text, unit }: Figure): string {
 
 /** The next thing for the user to do, while a result is missing. */
 export function whatIsMissing({ problems, needed }: Outcome): string {
-  if (Object.keys(problems).length > 0) return 'Correct the marked field.';
+  if (hasProblems({ problems })) return 'Correct the marked field.';
   return needed.length > 0 ? `Still needed: ${needed[0]}` : 'Fill in the fields below.';
 }
