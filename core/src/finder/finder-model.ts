@@ -1,4 +1,4 @@
-import { formatCount } from '../numbers';
+import { formatCount, hasProblems } from '../numbers';
 import type { Figure, Outcome, Summary, ToolModel } from '../tools';
 import { VERDICT_WORDS } from './check-grade';
 import { finderInputsSchema, readingRows, type FinderInputs } from './finder-inputs';
@@ -19,7 +19,7 @@ function evaluate(inputs: FinderInputs): FinderOutcome {
   return {
     reading,
     problems,
-    needed: reading || Object.keys(problems).length > 0 ? [] : ['a measured element'],
+    needed: reading || hasProblems({ problems }) ? [] : ['a measured element'],
     warnings: [],
     figures: findings
       ? [

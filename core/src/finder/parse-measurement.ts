@@ -10,7 +10,7 @@ const PPM_PER_PERCENT = 10_000;
 const PPM = /ppm|mg ?\/ ?kg|[uµμ]g ?\/ ?g/i;
 const PERCENT = /(?:(?:wt|mass)\.? ?)?%|\b(?:pct|per ?cent)\b/i;
 const UNIT_AFTER_NUMBER = new RegExp(`([\\d.,]) ?(?:${PPM.source}|${PERCENT.source})(?![\\d.,])`, 'g');
-const NOT_DETECTED = /^(< ?(lod|loq|m?dl)( ?[:=] ?[\d.,]+)?|bdl|n\.? ?d\.?|nil|not detected)$/;
+const NOT_DETECTED = /^(< ?(l\.?o\.?[dq]\.?|m?dl)( ?[:=] ?[\d.,]+)?|b\.?d\.?l\.?|n\.? ?d\.?|nil|not detected)$/;
 const BALANCE = /^(bal|balance|rem|remainder|remaining|rest)\.?$/;
 const UNCERTAINTY = / ?(±|\+ ?\/? ?-) ?[\d.,]+$/;
 const AT_MOST = /^(?:<=?|≤|max\.?)(.*)$|^(.*?)\(?max\.?\)?$/;

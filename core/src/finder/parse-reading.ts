@@ -1,5 +1,5 @@
 import { findElement, formatContent } from '../grades';
-import { isAbove, type Problems } from '../numbers';
+import { hasProblems, isAbove, type Problems } from '../numbers';
 import { parseMeasurement } from './parse-measurement';
 import { contentByDifference, totalContent, type AlloyReading, type Measurement } from './reading';
 
@@ -40,7 +40,7 @@ export function parseReading(rows: readonly ReadingRow[]): ParsedReading {
   if (isAbove(least, HIGHEST_TOTAL_PCT)) {
     problems.total = `The values add up to ${formatContent(least)} %, more than ${HIGHEST_TOTAL_PCT}`;
   }
-  if (Object.keys(problems).length > 0 || reading.size === (balance ? 1 : 0)) return { problems };
+  if (hasProblems({ problems }) || reading.size === (balance ? 1 : 0)) return { problems };
   if (balance) reading.set(balance, { kind: 'balance', ...contentByDifference(reading, [balance]) });
   return { reading, problems };
 }

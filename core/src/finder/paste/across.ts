@@ -28,12 +28,26 @@ function continueWith(earlier: Candidate[], later: Candidate[]): boolean {
   return true;
 }
 
+/** A table copied from a PDF can come one cell to a line: all of its headings, then all of its values. */
+function unstacked(rows: string[][]): string[][] {
+  const runs: { kind?: 'headings' | 'values'; rows: string[][] }[] = [];
+  for (const row of rows) {
+    const alone = row.length === 1;
+    const kind = alone && countHeadings(row) ? 'headings' : alone && isValue(row[0]) ? 'values' : undefined;
+    if (kind && kind === runs[runs.length - 1]?.kind) runs[runs.length - 1].rows.push(row);
+    else runs.push({ kind, rows: [row] });
+  }
+  const isTable = (at: number): boolean =>
+    ['headings', 'values'].every((kind, step) => runs[at + step]?.kind === kind && runs[at + step].rows.length > 1);
+  return runs.flatMap((run, at) => (isTable(at) || isTable(at - 1) ? [run.rows.flat()] : run.rows));
+}
+
 /** Elements across the top, and a reading in each row. */
 export function readAcross({ rows, loose }: Grid): Layout {
   const blocks: Block[] = [];
   const above: string[] = [];
   let unit: ContentUnit | undefined;
-  for (const row of rows) {
+  for (const row of loose ? unstacked(rows) : rows) {
     const open: Block | undefined = blocks[blocks.length - 1];
     const headings = countHeadings(row);
     const line = row.filter(Boolean).join(' ');

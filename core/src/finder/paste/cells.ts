@@ -39,14 +39,14 @@ export function isValue(cell: string): boolean {
 }
 
 const FILLER =
-  /mg\/kg|[uµμ]g\/g|[wm]\/[wm]|\b(wt|weight|mass|pct|percent|ppm|conc|concentration|content|result|value|avg|average|mean|by diff(erence)?)\b|\bin(?= ?(%|ppm))|[%()[\].:*]/gi;
+  /mg\/kg|[uµμ]g\/g|[wm]\/[wm]|\b[kl][αβ]|\b((by )?(wt|weight|mass)|pct|percent|ppm|conc|concentration|content|result|value|avg|average|mean|by diff(erence)?)\b|\bin(?= ?(%|ppm))|[%()[\].:*]/gi;
 
-/** The element whose content a heading announces: "Cu", "Lead (Pb)", "Zn Concentration", but not "Cu Error". */
+/** The element whose content a heading announces: "Cu", "Lead (as Pb)", "Zn Concentration", but not "Cu Error". */
 export function elementOfHeading(cell: string): string | undefined {
   // "ND" and "NA" are values, not neodymium and sodium.
   if (cell.length > 60 || /\d|^(N[DA]|n[da])\.?$/.test(cell)) return undefined;
   const [first, ...rest] = cell
-    .replace(/_/g, ' ')
+    .replace(/_|[ (]as (?=[A-Z])/g, ' ')
     .replace(FILLER, ' ')
     .trim()
     .split(/[ ,]+/)

@@ -21,13 +21,24 @@ function findHeadings(
   const units = hasUnits ? last : [];
   const row = above[above.length - (hasUnits ? 2 : 1)] ?? [];
   // Loosely split, the "%" of "El % +/-" sticks to the word before it.
-  const names = loose && row.length < width ? row.flatMap((cell) => cell.split(' ')) : row;
+  const words = row.flatMap((cell) => cell.split(' '));
+  const errorComesFirst = loose && !!unitNamed(row[0] ?? '') && /^(±|\+\/?-)/.test(row[1] ?? '');
+  const names = errorComesFirst ? words.slice(0, width) : loose && row.length < width ? words : row;
   const named = names.length === width && names.slice(1).some(Boolean);
   return { names: named ? names : [], units, count: Number(hasUnits) + Number(named) };
 }
 
+/** Under "Element, Specified, Result", the "max" of "Fe 0.3 max 0.45" belongs to the figure before it. */
+function withBoundsJoined(rows: string[][]): string[][] {
+  if (!rows.some(([, second = '']) => /^(spec|req|limit)/i.test(second))) return rows;
+  return rows.map((row) =>
+    /^(max|min)\.?$/i.test(row[2] ?? '') ? [row[0], `${row[1]} ${row[2]}`, ...row.slice(3)] : row,
+  );
+}
+
 /** An element in each row, with several columns beside it. It is read turned on its side. */
-export function readDown({ rows, loose }: Grid): Layout | undefined {
+export function readDown({ rows: split, loose }: Grid): Layout | undefined {
+  const rows = loose ? withBoundsJoined(split) : split;
   const body = rows.filter((row) => isElementRow(row, loose));
   const at = body[0]?.findIndex(elementOfHeading);
   const elements = new Set(body.map((row) => elementOfHeading(row[at] ?? '')));

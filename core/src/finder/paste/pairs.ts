@@ -1,30 +1,11 @@
 import { elementName, findElement } from '../../grades';
 import { parseMeasurement, unitNamed, type ContentUnit } from '../parse-measurement';
-import { elementOfHeading, isValue, splitLoosely } from './cells';
+import { elementOfHeading, isValue } from './cells';
 import { quoted, unitOfCaption, type Layout, type PastedCell } from './pasted';
+import { wordsOf } from './words';
 
 /** Short words that stand before a number on a certificate. Any other is taken for a mistyped symbol. */
 const NOT_SYMBOLS = /^(no|nr|id|sr|sl|po|to|of|at|on|in|by|x|gr|is|en|bs|hv|hb|rm|rp|kg|mm|wt|le)$/i;
-
-function wordsOf(line: string): string[] {
-  const tidied = line
-    .replace(/([\d%])\/(?=[a-z])/gi, '$1 ')
-    .replace(/([,;] ?|^|\d ?%? )(bal|balance|rem|remainder|rest)\b\.?:? ([a-z]+)\.?$/i, '$1$3 $2')
-    .replace(/(\d ?%?) - (?=\d)/g, '$1-')
-    .replace(
-      /\b(min|max)\.? ?([\d.,]{0,20}\d)/gi,
-      (_, side: string, bound: string) => `${/max/i.test(side) ? '<' : '>'}${bound}`,
-    )
-    .replace(/>([\d.,]{0,20}\d),? <(?=[\d.])/g, '$1-')
-    // "Cu58.2" and "Cu-58.2" are contents, but "C360" and "PB1" are grades.
-    .replace(
-      /\b([a-z]{1,12})(:?- ?| :?- )?(?=(\d{1,3}[.,]\d+\b(?![.,]\d))|[\d<>])/gi,
-      (all, word: string, dash, decimal) =>
-        findElement(word) && (decimal || (word.length > 1 && (dash || word !== word.toUpperCase()))) ? `${word} ` : all,
-    )
-    .replace(/([a-z])(?=[<>≤≥])/gi, '$1 ');
-  return splitLoosely(tidied);
-}
 
 /** "58.2% Cu, 2.9% Pb" becomes "Cu 58.2%, Pb 2.9%". */
 function elementFirst(words: string[]): string[] {
@@ -63,7 +44,7 @@ function readLine(line: string, unitAbove: ContentUnit | undefined): { cells: Pa
     } else {
       rest.push(word);
       unit = unitOfCaption(word) ?? unit;
-      afterProse = /^[a-z]{3,}$/i.test(word) && word !== 'and';
+      afterProse = /^([a-z]{3,}|(no|nr|id)\.?)$/i.test(word) && word !== 'and';
     }
   }
   return { cells, rest };

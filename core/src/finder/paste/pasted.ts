@@ -57,8 +57,9 @@ function readCell({ cell, unit, rivalled }: PastedCell, pointIsDecimal: boolean)
   if (bracketed && /\d/.test(bracketed) && !unitNamed(bracketed)) {
     return { cause: `${quoted(cell)} is only indicative, and could be ppm or %` };
   }
+  const unflagged = (bracketed ?? cell).replace(/(\d) ?[HL]$/, '$1');
   // Spreadsheets write small numbers as 5E-05.
-  const plain = (bracketed ?? cell).replace(
+  const plain = unflagged.replace(
     /^(< ?)?(\d{1,9}(?:[.,]\d+)?e[-+]?0?\d)$/i,
     (_, sign = '', number: string) => sign + formatPlain(Number(number.replace(',', '.')), 12),
   );

@@ -34,6 +34,19 @@ describe('one reading, however it is laid out', () => {
     'Cu 58.2 Pb 2.9 Fe + Sn 0.6',
     'Cu ५८.२, Pb ２.９',
     'Cu 58.2\nPb 2.9',
+    'Cu 58. 2, Pb 2..9',
+    'Cu => 58.2\nPb -> 2.9',
+    'Cu ..... 58.2\nPb → 2.9',
+    'Cu 58.2%Pb 2.9%',
+    'Heat 12 (Cu 58.2, Pb 2.9)',
+    '{"Cu": 58.2, "Pb": 2.9}',
+    'Heat No H 12\nBatch No. B 4\nCu 58.2\nPb 2.9',
+    '*Cu* ~58.2\n**Pb**: **2.9**',
+    'Cu Pb\n!58.2 2.9↑',
+    'Cu Kα\tPb Lα\n58.2 L\t2.9H',
+    'Cu\nPb\n58.2\n2.9',
+    '1 Copper (as Cu) % 58.2\n2 Lead (as Pb), % by mass 2.9',
+    'El % +/- Spec (C385)\nCu 58.2 0.3 [55-59]\nPb 2.9 0.1 [2.5-3.5]',
     'Cu\n58.2\nPb\n2.9',
     'CuZn39Pb3 to EN 12164\nAs per IS 319\nPB1\nC360\n\nCu 58.2\r\nPb 2.9\r\nTotal 61.1',
     'Cu,58.2\nPb,2.9',
@@ -103,9 +116,15 @@ describe('analysers and certificates', () => {
   test.each([
     ['El\t%\t±2σ\nCu\t58.2\t0.3\nPb\tND\t0.02', 'Cu 58.2, Pb ND'],
     ['Cu\tPb\n58.2\t< LOD : 0.02', 'Cu 58.2, Pb 0'],
+    ['Cu - 58.2, Pb - ND, Zn:- Balance, Fe-B.D.L.', 'Cu 58.2, Pb ND, Zn Bal., Fe B.D.L.'],
     ['SN,Cu,Sn\n12,58.2,0.2', 'Cu 58.2, Sn 0.2'],
     ['Sample,Pb\nA,3.5', 'Pb 3.5'],
   ])('%j', (text, reading) => expect(understood(text)).toEqual([reading]));
+
+  test('a specification and a result with only spaces between them', () => {
+    const text = 'Element Specified Result\nCu 57-59 58.2\nFe 0.3 max 0.45\nZn Remainder Remainder';
+    expect(understood(text)).toEqual(['Cu 57-59, Fe <0.3, Zn Bal.', 'Cu 58.2, Fe 0.45, Zn Bal.']);
+  });
 
   test('a bracketed value is taken only with its unit', () => {
     const text = 'Cu 0.048 ± 0.003 Mn 1.57 ± 0.02\nAs (40) B (<4) Fe (61.3%)';
@@ -139,6 +158,7 @@ describe('nothing is guessed', () => {
   test.each([
     'Sample,Cu,Pb\nH1,58,2,2,9',
     'Cu Zn Pb\n58.2 2.9',
+    'Cu\nZn\nPb\n58.2\n2.9',
     'Cu Zn Pb\nMM 58.2 2.9',
     'Cu Zn Pb\n58.2 38.6 2.9 99.7',
     'Sample Cu Zn Pb\nH1 58.2 38.6 2.9 99.7',

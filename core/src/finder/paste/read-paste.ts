@@ -18,6 +18,8 @@ const LONGEST_PASTE = 200_000;
 const SEPARATORS = ['\t', ';', '|', ', ', ','];
 /** Excel's separator hint, a code fence, and the rule under a table's headings. */
 const DECORATION = /^("?sep=.?"?$|```|[-=_|+: ]+$)/i;
+/** An analyser marks just the values that are out of limit, and a chat message stars them, so none may go unread. */
+const FLAG = /(^|[^\d*])[*!↑↓▲▼≈]{1,3}(?=[<>]?[.,]?\d)|([\d%])[*!↑↓▲▼]{1,3}(?![\d*])|([a-z:*\t;,|] ?)~(?=\d)/gim;
 
 function splitOn(delimiter: string, text: string): Grid {
   const { data } = Papa.parse<string[]>(text, { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
@@ -59,7 +61,10 @@ export function readPaste(pasted: string): PasteResult {
     return { readings: [], skipped: [], problem };
   }
   if (pasted.trim() === '') return { readings: [], skipped: [] };
-  const lines = pasted.split(/\r\n?|\n/).filter((line) => !DECORATION.test(line.trim()));
+  const lines = pasted
+    .replace(FLAG, '$1$2$3')
+    .split(/\r\n?|\n/)
+    .filter((line) => !DECORATION.test(line.trim()));
   let skipped: string[] | undefined;
   for (const find of layoutsOf(lines.join('\n'))) {
     const layout = find();
