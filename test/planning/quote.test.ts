@@ -1,7 +1,15 @@
-import { componentModel, quoteModel, reopenInputs, startQuote, toSavedForm, type QuoteInputs } from '@billetwise/core';
+import {
+  componentModel,
+  quoteModel,
+  reopenInputs,
+  startQuote,
+  toSavedForm,
+  whatIsMissing,
+  type QuoteInputs,
+} from '@billetwise/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { HEX, ORDER, shown, typed, values } from './support';
+import { FURNACE, HEX, ORDER, shown, typed, values } from './support';
 
 const blank = quoteModel.blank('mm');
 const WEIGHTS: QuoteInputs = { ...blank, kind: 'weights' };
@@ -42,10 +50,10 @@ test('an order is credited only with its recoverable scrap', () => {
   const rawKg = 10_000 / (0.97 * 0.97 * 0.92 * 0.96);
   const price = (rawKg * 613 - (rawKg * 0.97 - 10_000) * 547 + 410_000) / 0.875;
   const quote = values(quoteModel, OF_ORDER);
-  expect(quote.subtotal).toBeCloseTo(price, 3);
+  expect([quote.subtotal, quote.total]).toEqual([7_853_400, 9_267_012]);
   expect(quote.pricePerKg).toBeCloseTo(price / 10_000, 6);
   expect(quote.pricePerM).toBeCloseTo(price / 4700.59, 2);
-  expect(quote.total).toBeCloseTo(price * 1.18, 1);
+  expect(quote.margin).toBeCloseTo(7_853_400 - price * 0.875, 3);
 });
 
 test('a section’s discard is bought and credited, and its bar length gives a price per piece', () => {
@@ -78,6 +86,22 @@ test.each([
   expect([Object.keys(problems), prices]).toEqual([[field], []]);
 });
 
+test('there is no price while a finished weight, a loss or a count behind it is refused', () => {
+  const part = typed(componentModel.blank('mm'), { diameter: 20, partLength: 30, quantity: 100, finishedWeight: 400 });
+  const order = typed({ ...ORDER, setup: { inputs: typed(FURNACE, { draw: 60 }) } }, { yield: 80 });
+  const outcomes = [
+    startQuote(blank, { kind: 'component', inputs: part }),
+    startQuote(blank, { kind: 'order', inputs: order }),
+    typed(WEIGHTS, { metalKg: 314, finishedKg: 91, pieces: 2.5 }),
+  ].map((inputs) => quoteModel.evaluate(typed(inputs, RATES)));
+  expect(outcomes.flatMap(({ prices }) => prices)).toEqual([]);
+  expect(outcomes.map(whatIsMissing)).toEqual([
+    'Still needed: a valid finished weight in the component',
+    'Still needed: a valid foundry setup in the order plan',
+    'Correct the marked field.',
+  ]);
+});
+
 test('a cost per piece is refused where there are no pieces', () => {
   expect(quoteModel.evaluate({ ...OF_ORDER, conversionPer: 'piece' }).problems.conversion).toMatch(/no pieces/);
 });
@@ -90,15 +114,20 @@ test('a saved quote holds its order whole', () => {
   expect(reopenInputs(quoteModel, toSavedForm(quoteModel, OF_ORDER).inputs)).toEqual({ ok: true, inputs: OF_ORDER });
 });
 
-test('the printed price and tax add up to the printed total, in any currency', () => {
+test('the printed rate, quantity and tax come to the printed total, in any currency', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 548_000, max: 999_999 }),
       fc.integer({ min: 1, max: 280 }),
       fc.constantFrom('INR', 'JPY', 'KWD'),
-      (price, tax, currency) => {
-        const quote = shown(quoteModel, typed(OF_ORDER, { metalPrice: price / 1000, tax: tax / 10, currency }));
+      fc.integer({ min: 1, max: 9_999_999 }),
+      (price, tax, currency, grams) => {
+        const order = { inputs: typed(ORDER, { orderKg: grams / 1000 }) };
+        const inputs = typed({ ...OF_ORDER, order }, { metalPrice: price / 1000, tax: tax / 10, currency });
+        const quote = shown(quoteModel, inputs);
+        const kg = parseFloat(quoteModel.summarise(inputs, quoteModel.evaluate(inputs))!.subject);
         const minorUnits = (id: string) => Number(quote[id].replace(/\D/g, ''));
+        expect(Math.round((minorUnits('pricePerKg') * Math.round(kg * 1000)) / 1000)).toBe(minorUnits('subtotal'));
         expect(minorUnits('subtotal') + minorUnits('tax')).toBe(minorUnits('total'));
       },
     ),

@@ -1,7 +1,7 @@
 import type { CalculatorOutcome } from '../extrusion';
 import type { FoundryOutcome } from '../foundry/evaluate';
 import { yieldOfLosses } from '../foundry/heat-figures';
-import { EntryReader, parseNumber, parseWeight, type Parsed } from '../numbers';
+import { EntryReader, hasProblems, parseNumber, parseWeight, type Parsed } from '../numbers';
 import type { Outcome } from '../tools';
 import { given } from '../tools/worked';
 import { evaluateSection, evaluateSetup, type OrderInputs } from './inputs';
@@ -34,7 +34,7 @@ const parseYield = (text: string): Parsed =>
 /** What a link lacks, under the name of the link. */
 function neededIn(name: string, outcome: Outcome | undefined): string[] {
   if (!outcome) return [`a ${name}`];
-  if (Object.keys(outcome.problems).length > 0) return [`a valid ${name}`];
+  if (hasProblems(outcome)) return [`a valid ${name}`];
   return outcome.needed.slice(0, 1).map((label) => `${label} in the ${name}`);
 }
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { calculatorModel, type CalculatorInputs } from '../extrusion';
 import {
   entriesSchema,
-  formatAmount,
+  formatExactAmount,
   formatCount,
   formatSize,
   parseCount,
@@ -47,8 +47,8 @@ export function quantityText(
   { basis, unit }: QuantityEntries,
   { kg, metres, pieces, pieceLengthMm }: Quantity,
 ): string | undefined {
-  if (basis === 'kg') return kg ? `${formatAmount(kg)} kg` : undefined;
-  if (basis === 'metres') return metres ? `${formatAmount(metres)} m` : undefined;
+  if (basis === 'kg') return kg ? `${formatExactAmount(kg)} kg` : undefined;
+  if (basis === 'metres') return metres ? `${formatExactAmount(metres)} m` : undefined;
   return pieces && pieceLengthMm ? `${formatCount(pieces)} × ${formatSize(pieceLengthMm, unit)}` : undefined;
 }
 

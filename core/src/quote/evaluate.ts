@@ -4,18 +4,8 @@ import { given } from '../tools/worked';
 import { readGoods, type Goods } from './goods';
 import type { QuoteInputs } from './inputs';
 import { currencyOf, parsePrice } from './money';
-import {
-  conversionCost,
-  grossCost,
-  marginEarned,
-  metalUsed,
-  netCost,
-  scrapCredit,
-  scrapWeight,
-  subtotal,
-  taxAndTotal,
-  unitPrices,
-} from './quote-figures';
+import { marginEarned, subtotal, taxAndTotal, unitPrices } from './prices';
+import { conversionCost, grossCost, metalUsed, netCost, scrapCredit, scrapWeight } from './quote-figures';
 
 export interface QuoteOutcome extends Outcome {
   goods?: Goods;
@@ -56,13 +46,10 @@ export function evaluateQuote(inputs: QuoteInputs): QuoteOutcome {
 
   const marginPct = reader.number('margin', (text) => parsePercent(text, MOST_MARGIN_PCT), { otherwise: 0 });
   const taxPct = reader.number('tax', parsePercent, { otherwise: 0 });
-  const price = given(subtotal, currency, net?.value, conversion?.value, marginPct);
-  const margin = given(marginEarned, currency, price?.value, marginPct);
-  const prices = [
-    given(unitPrices, currency, price?.value, goods),
-    price,
-    given(taxAndTotal, currency, price?.value, taxPct),
-  ].flatMap((some) => some ?? []);
+  const rates = given(unitPrices, currency, net?.value, conversion?.value, marginPct, goods);
+  const price = given(subtotal, currency, rates?.[0].value, goods);
+  const margin = given(marginEarned, currency, price?.value, net?.value, conversion?.value, marginPct);
+  const prices = [rates, price, given(taxAndTotal, currency, price?.value, taxPct)].flatMap((some) => some ?? []);
 
   const dearScrap = given(isAbove, scrapPrice, metalPrice) ? 'The scrap price is above the metal price.' : undefined;
   return {

@@ -1,8 +1,9 @@
 import { shareLeft } from '../foundry/losses';
 import {
-  formatAmount,
   formatCounted,
+  formatExactAmount,
   formatSize,
+  hasProblems,
   isAbove,
   parseCount,
   parseWeight,
@@ -78,9 +79,10 @@ function ofSection(inputs: QuoteInputs, reader: EntryReader): Reading {
 }
 
 function ofOrder({ order }: QuoteInputs): Reading {
-  const { quantity, rawKg, yieldPct = 0, scrapKg } = given(evaluatePlan, order) ?? {};
+  const { quantity, rawKg, yieldPct = 0, scrapKg, heat } = given(evaluatePlan, order) ?? {};
   const kg = quantity?.kg;
   if (!order || !kg || !rawKg) return { needs: order ? 'a weight and a yield in the order plan' : 'an order plan' };
+  if (heat && scrapKg === undefined && hasProblems(heat)) return { needs: 'a valid foundry setup in the order plan' };
   return {
     ...barsOf(order.inputs, quantity),
     finishedKg: kg,
@@ -92,11 +94,12 @@ function ofOrder({ order }: QuoteInputs): Reading {
 }
 
 function ofComponent({ component }: QuoteInputs): Reading {
-  const { section, quantity, partLengthMm, kgPerM, bars, barsKg, finishedKg } =
+  const { section, quantity, partLengthMm, kgPerM, bars, barsKg, finishedKg, problems } =
     given(evaluateComponent, component) ?? {};
   if (!component || !section || !quantity || !partLengthMm || !kgPerM || !bars || !barsKg) {
     return { needs: component ? 'the bars to buy in the component' : 'a component' };
   }
+  if (problems?.finishedWeight) return { needs: 'a valid finished weight in the component' };
   const metres = (quantity * partLengthMm) / 1000;
   return {
     item: productName(section, component.inputs.material),
@@ -124,11 +127,11 @@ function ofWeights(_: QuoteInputs, reader: EntryReader): Reading {
   const finishedKg = reader.number('finishedKg', parseWeight, { need: 'Finished weight' });
   const pieces = reader.number('pieces', parseCount);
   const metres = reader.number('orderMetres', parseMetres);
-  if (!metalKg || !finishedKg) return undefined;
+  if (!metalKg || !finishedKg || reader.problems.pieces) return undefined;
   if (isAbove(finishedKg, metalKg))
     return reader.refuse('finishedKg', 'Invalid weight: it is more than the metal used');
   return {
-    ordered: pieces ? formatCounted(pieces, 'piece') : `${formatAmount(finishedKg)} kg`,
+    ordered: pieces ? formatCounted(pieces, 'piece') : `${formatExactAmount(finishedKg)} kg`,
     soldBy: pieces ? 'pieces' : 'kg',
     finishedKg,
     metres,

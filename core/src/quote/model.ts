@@ -24,7 +24,7 @@ function summarise({ rawEntries }: QuoteInputs, { goods, prices }: QuoteOutcome)
       'Piece length': pieceLength,
       Weight: soldBy === 'kg' || unweighed ? undefined : `${formatAmount(finishedKg)} kg`,
       Length: soldBy === 'metres' ? undefined : metres && `${formatAmount(metres)} m`,
-      'Unit prices': 'Before tax, rounded',
+      'Unit prices': 'Before tax',
       Terms: rawEntries.terms?.trim(),
     }),
     results: prices.filter(({ id }) => !unweighed || id !== 'pricePerKg').map(({ working, ...price }) => price),
