@@ -109,8 +109,8 @@ test('every correction, at the weights shown, passes the finder and fits the fur
       fc.integer({ min: 1, max: 100 }),
       fc.constantFrom(undefined, 1, 1.05, 1.5),
       (works, stray, tenths, room) => {
-        // A heat of the target, with up to 10 % of the wrong scrap in it.
-        const percents: Record<string, number> = {};
+        // A heat of the target, with up to 10 % of the wrong scrap in it. Some grades have a minimum on Ni + Co.
+        const percents: Record<string, number> = { Ni: 0, Co: 0 };
         for (const [alloy, part] of [
           [works.target, 1 - tenths / 1000],
           [stray, tenths / 1000],

@@ -15,13 +15,37 @@ import {
   type Measurement,
 } from '@billetwise/core';
 import { describe, expect, test } from 'vitest';
-import { grade, GRADES } from '../grades/table';
+import { grade, GRADES, readingOf } from '../grades/table';
 import { shown, typed, values } from './support';
 
 const blank = chargeModel.blank('mm');
 const CW614N = grade('CW614N');
 const HEAT = typed(chooseTarget(blank, CW614N), { heatKg: 1000, 'price:Cu': 800, 'price:Zn': 260, 'price:Pb': 190 });
 const obstacle = (inputs: ChargeInputs) => chargeModel.evaluate(inputs).obstacle;
+
+test('lead that was typed for one target is still in the bath under another that does not list it', () => {
+  const leaded = typed<ChargeInputs>({ ...HEAT, job: 'correct' }, { bathKg: 1000, 'bath:Cu': 60, 'bath:Pb': 3 });
+  const composition = [
+    { element: 'Cu', min: 59, max: 61, isRemainder: false },
+    { element: 'Zn', isRemainder: true },
+  ];
+  const unleaded = chooseTarget(leaded, {
+    id: 'own',
+    designation: 'Unleaded',
+    density: 8.4,
+    composition,
+    othersMax: 0.3,
+  });
+  expect(values(chargeModel, typed(unleaded, { margin: 0 })).meltKg).toBeCloseTo(10_000, -1);
+});
+
+test.each([
+  ['Cu 58, Pb 2-4', 'CW614N', ['Pb in the bath']],
+  ['Be 2.2', 'C17200', ['Ni in the bath', 'Co in the bath']],
+])('a correction of %s to %s waits for what the reading leaves open', (reading, designation, needed) => {
+  const inputs = typed(startCorrection(blank, grade(designation), readingOf(reading)), { bathKg: 1000 });
+  expect(chargeModel.evaluate(inputs)).toMatchObject({ needed, figures: [] });
+});
 
 describe('a new charge', () => {
   test('takes the least copper and the most lead that the margin allows', () => {

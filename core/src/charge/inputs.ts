@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { checkGrade, type AlloyReading } from '../finder';
-import { alloyCopySchema, copyOfAlloy, elementName, gradeLimits, symbolSchema, type Alloy } from '../grades';
+import { alloyCopySchema, copyOfAlloy, elementName, gradeLimits, type Alloy } from '../grades';
 import { entriesSchema, formatPlain, roundTo, type Unit } from '../numbers';
 import { percentsText } from './melt';
 import { nominalPercents } from './nominal';
@@ -19,8 +19,6 @@ export const chargeInputsSchema = entriesSchema.extend({
   job: z.enum(['charge', 'correct']),
   target: alloyCopySchema.optional(),
   metals: z.array(metalSchema).max(MOST_CHARGE_METALS),
-  /** Elements measured in the bath, besides those that the target lists. */
-  bathElements: z.array(symbolSchema),
 });
 export type ChargeInputs = z.infer<typeof chargeInputsSchema>;
 
@@ -31,7 +29,7 @@ export function chargeField(kind: 'price' | 'least' | 'most' | 'burnOff' | 'bath
 
 /** A charge aimed at the very limit fails about every second heat, so there is a margin from the start. */
 export function blankCharge(unit: Unit): ChargeInputs {
-  return { unit, rawEntries: { margin: '10' }, job: 'charge', metals: [], bathElements: [] };
+  return { unit, rawEntries: { margin: '10' }, job: 'charge', metals: [] };
 }
 
 export function pureMetal(element: string): ChargeMetal {
@@ -82,6 +80,8 @@ function bathEntries(alloy: Alloy, measured: AlloyReading): [string, string][] {
     const failure = failures.find(({ limit }) =>
       kind === 'under' ? limit.elements[0] === element : limit.elements.includes(element),
     );
+    // Too little and too much call for opposite additions, so this one has to be measured again.
+    if (failure?.under && failure.over && min < max) return [element, ''];
     const usual = kind === 'under' ? 0 : (min + max) / 2;
     return [element, formatPlain(roundTo(failure ? (failure.over ? max : min) : usual, 6), 6)];
   });
@@ -94,8 +94,7 @@ export function startCorrection(previous: ChargeInputs, alloy: Alloy, reading: A
     ...entriesWithout(previous, (field) => field === 'bathKg' || field.startsWith(chargeField('bath', ''))),
     ...Object.fromEntries(bath.map(([element, text]) => [chargeField('bath', element), text])),
   };
-  const bathElements = bath.map(([element]) => element);
-  return withPureMetals({ ...previous, job: 'correct', target: copyOfAlloy(alloy), bathElements, rawEntries }, alloy);
+  return withPureMetals({ ...previous, job: 'correct', target: copyOfAlloy(alloy), rawEntries }, alloy);
 }
 
 type ChargeAlloys = Pick<ChargeInputs, 'target' | 'metals'>;

@@ -1,6 +1,16 @@
-import { HIGHEST_TOTAL_PCT } from '../finder';
+import { HIGHEST_TOTAL_PCT, readingOfPercents } from '../finder';
+import { unmeasuredMinimums } from '../finder/doubts';
 import { ELEMENT_SYMBOLS, limitTable, type AlloyCopy } from '../grades';
-import { EntryReader, formatPlain, isAbove, parsePercent, parseWeight, sum, type Parsed } from '../numbers';
+import {
+  EntryReader,
+  formatPlain,
+  hasProblems,
+  isAbove,
+  parsePercent,
+  parseWeight,
+  sum,
+  type Parsed,
+} from '../numbers';
 import { parsePrice } from '../quote/money';
 import { chargeField, type ChargeInputs } from './inputs';
 import type { Bath, Blend, BlendMetal, Percents } from './melt';
@@ -30,9 +40,11 @@ export function burnOffElements({ metals }: Pick<ChargeInputs, 'metals'>): strin
 }
 const elementsOfMetals = new WeakMap<ChargeInputs['metals'], string[]>();
 
-export function bathFieldElements({ target, bathElements }: ChargeInputs): string[] {
+/** An element that was typed stays in the bath, also under a new target that does not list it. */
+export function bathFieldElements({ target, rawEntries }: ChargeInputs): string[] {
   const listed = target?.composition?.map(({ element }) => element) ?? [];
-  return [...new Set([...listed, ...(target?.sumLimits?.flatMap(({ elements }) => elements) ?? []), ...bathElements])];
+  const typed = ELEMENT_SYMBOLS.filter((element) => chargeField('bath', element) in rawEntries);
+  return [...new Set([...listed, ...(target?.sumLimits?.flatMap(({ elements }) => elements) ?? []), ...typed])];
 }
 
 export function remainderElement({ target }: ChargeInputs): string | undefined {
@@ -77,13 +89,8 @@ function readBath(reader: EntryReader, inputs: ChargeInputs): Bath | undefined {
   if (kg && capacityKg && isAbove(kg, capacityKg))
     reader.refuse('capacity', 'Invalid weight: it is less than the bath');
 
-  // Taking an unmeasured alloying element as 0 would add a second full dose of it.
-  const hasMinimum = (element: string): boolean =>
-    !!inputs.target?.composition?.find((row) => row.element === element)?.min;
   const measured = readPercents(bathFieldElements(inputs), (element) =>
-    reader.number(chargeField('bath', element), parsePercent, {
-      need: hasMinimum(element) ? `${element} in the bath` : undefined,
-    }),
+    reader.number(chargeField('bath', element), parsePercent),
   );
   const total = sum(Object.values(measured));
   if (isAbove(total, HIGHEST_TOTAL_PCT)) {
@@ -92,6 +99,9 @@ function readBath(reader: EntryReader, inputs: ChargeInputs): Bath | undefined {
   }
   const remainder = remainderElement(inputs);
   const percents = { ...(remainder ? { [remainder]: Math.max(0, 100 - total) } : {}), ...measured };
+  // Taking an unmeasured alloying element as 0 would add a second full dose of it.
+  const unmeasured = inputs.target ? unmeasuredMinimums(readingOfPercents(percents), inputs.target) : [];
+  reader.needed.push(...unmeasured.map((element) => `${element} in the bath`));
   return kg === undefined ? undefined : { kg, capacityKg, percents };
 }
 
@@ -116,6 +126,6 @@ export function readCharge(reader: EntryReader, inputs: ChargeInputs): ChargeReq
     (element) =>
       reader.number(chargeField('burnOff', element), (text) => parsePercent(text, MOST_BURN_OFF_PCT)) || undefined,
   );
-  if (!target || !batch || reader.needed.length > 0 || Object.keys(reader.problems).length > 0) return undefined;
+  if (!target || !batch || reader.needed.length > 0 || hasProblems(reader)) return undefined;
   return { target, blend: { metals, burnOffPct, ...batch }, marginPct, priced };
 }
