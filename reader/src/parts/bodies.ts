@@ -1,7 +1,7 @@
-import type { Faces } from '../outline/faces';
+import { bodiesOf, type Faces } from '../outline/faces';
 import { type Box, boxHeight, boxWidth, joinBoxes, longSide, shareInside } from '../raster/box';
 import type { Component } from '../raster/components';
-import { Groups } from '../raster/groups';
+import type { Groups } from '../raster/groups';
 import { sumOf } from '../raster/statistics';
 import { type Extent, extentOf } from '../scale/span';
 import type { Annotations } from './annotations';
@@ -33,19 +33,6 @@ const toBody = (faces: Faces, members: Component[]): Body => ({
 
 export const boundsKey = ({ box }: Body): string => [box.left, box.top, box.right, box.bottom].join();
 
-function enclosedBodies(faces: Faces, air: Groups): Body[] {
-  const joined = new Groups(faces.components.length + 1);
-  for (const { between, points, widthPx } of faces.borders) {
-    if (between.every((face) => air.rootOf(face) > 0) && points.length > 2 * widthPx) joined.join(...between);
-  }
-  return joined
-    .split(
-      faces.components.filter(({ label }) => air.rootOf(label) > 0),
-      ({ label }) => label,
-    )
-    .map((members) => toBody(faces, members));
-}
-
 function mayBeView({ box }: Body, { words, textPx }: Annotations): boolean {
   if (
     longSide(box) < SMALLEST_VIEW.long * textPx ||
@@ -60,11 +47,18 @@ function mayBeView({ box }: Body, { words, textPx }: Annotations): boolean {
 /** The bodies that keep their bounds while ever heavier lines are opened to the air. */
 export function findBodies(faces: Faces, air: Groups, annotations: Annotations): Body[] {
   const stages = new Map<string, Body[]>();
+  let enclosedBefore = 0;
+  let bodies: Body[] = [];
   for (const limit of WEIGHTS_PX) {
     for (const { between, weightPx } of faces.borders) if (weightPx < limit) air.join(...between);
-    for (const body of enclosedBodies(faces, air).filter((one) => mayBeView(one, annotations))) {
-      stages.set(boundsKey(body), [...(stages.get(boundsKey(body)) ?? []), body]);
+    const enclosed = new Set(faces.components.map(({ label }) => label).filter((label) => air.rootOf(label) > 0));
+    if (enclosed.size !== enclosedBefore) {
+      bodies = bodiesOf(faces, enclosed, annotations.thinPx)
+        .map((members) => toBody(faces, members))
+        .filter((body) => mayBeView(body, annotations));
     }
+    enclosedBefore = enclosed.size;
+    for (const body of bodies) stages.set(boundsKey(body), [...(stages.get(boundsKey(body)) ?? []), body]);
   }
   return [...stages.values()].flatMap((bodies) => bodies.at(-LEAST_STEPS) ?? []);
 }

@@ -10,6 +10,8 @@ import { areAlike, areApart, areSameSize, isBoxy, sizeAlong, spansView, type Vie
 const MOST_LOPSIDED = 0.02;
 /** The bounds of a hexagon seen 25 degrees off square. */
 const MOST_SQUASHED = 1.3;
+/** Sides this alike are a square, which is dimensioned once. */
+const SQUARE = 1.012;
 /** A silhouette with less than this share of a view's bounds is a hole or a pocket in it, and not another tracing. */
 const FEATURE_SHARE = 0.25;
 
@@ -38,8 +40,14 @@ export interface Layout {
   isInLine: boolean;
 }
 
+const aspectOf = (view: View): number => ratio(sizeAlong(view, 'x'), sizeAlong(view, 'y'));
+
 function overallOf(axis: Axis, ...views: View[]): Overall {
-  return { px: sizeAlong(views[0], axis), shownIn: views.map((view) => ({ view, axis })), isShared: views.length > 1 };
+  const isSquare = (view: View): boolean => aspectOf(view) <= SQUARE && isBoxy(view);
+  const shownIn = views.flatMap((view) =>
+    (isSquare(view) ? [axis, otherAxis(axis)] : [axis]).map((along) => ({ view, axis: along })),
+  );
+  return { px: sizeAlong(views[0], axis), shownIn, isShared: views.length > 1 };
 }
 
 const mirrorAxes = ({ outline }: View): Axis[] =>
@@ -47,7 +55,7 @@ const mirrorAxes = ({ outline }: View): Axis[] =>
 
 /** A circle or a hexagon that a slanting photo has squashed. */
 const mayBeEnd = (view: View): boolean =>
-  !isBoxy(view) && ratio(sizeAlong(view, 'x'), sizeAlong(view, 'y')) <= MOST_SQUASHED && mirrorAxes(view).length > 0;
+  !isBoxy(view) && aspectOf(view) <= MOST_SQUASHED && mirrorAxes(view).length > 0;
 
 const isHoleIn = (face: View, hole: View): boolean =>
   shareInside(growBox(hole.box, HALF_STROKE_PX), face.box) > 0.999 && isBoxy(face);

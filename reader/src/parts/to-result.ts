@@ -1,7 +1,7 @@
-import { type ComponentResult, distanceBetween, roundTo } from '@billetwise/core';
+import { type ComponentResult, distanceBetween, type Point, roundTo } from '@billetwise/core';
 import type { Page } from '../page/page';
 import { boxCentre } from '../raster/box';
-import { type Axis, endPoints, type Stretch, extentOf, otherAxis } from '../scale/span';
+import { type Axis, pointAt, extentOf, otherAxis } from '../scale/span';
 import { findUnit } from '../text/units';
 import type { Annotations } from './annotations';
 import type { Answer } from './choose';
@@ -14,10 +14,10 @@ const CONFIDENCE = { proven: 0.9, likely: 0.6 };
 function boxOf({ overalls, sizes }: Measured, length: number, page: Page): ComponentResult['box'] {
   const { view, axis } = overalls[sizes.findIndex(({ value }) => value === length)].shownIn[0];
   const centre = boxCentre(view.box);
-  const ends = (along: Axis) =>
-    endPoints({ ...extentOf(view.box, along), axis: along, level: centre[otherAxis(along)] } as Stretch).map(
-      page.toImage,
-    );
+  const ends = (along: Axis): Point[] => {
+    const { from, to } = extentOf(view.box, along);
+    return [from, to].map((position) => page.toImage(pointAt(along, position, centre[otherAxis(along)])));
+  };
   const [[from, to], [left, right]] = [ends(axis), ends(otherAxis(axis))];
   const angleDeg = (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
   return {
