@@ -114,3 +114,19 @@ test('a pasted outline gives its area, and one that crosses itself gives the pla
   await expect(text(page, 'Invalid outline: the outline crosses itself at (5, 5)')).toBeVisible();
   await expect(page.getByTestId(/^figure-/)).toHaveCount(0);
 });
+
+test('the pinned results lead to a refused field, and show a figure whole or not at all', async ({ page }) => {
+  await signIn(page);
+  await openTool(page, 'Calculator');
+  await fill(page, { Diameter: '5o', 'Container diameter': '155' });
+  await button(page, /To correct: Diameter$/).click();
+  await expect(field(page, 'Diameter')).toBeFocused();
+  await expect(field(page, 'Diameter')).toBeInViewport();
+
+  const pinned = (id: string) => figure(page.getByTestId('readout'), id);
+  await fill(page, { Diameter: '50' });
+  for (const id of ['kgPerM', 'areaMm2', 'kgPerFt']) await expect(pinned(id)).toBeInViewport({ ratio: 1 });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await expect(pinned('kgPerM')).toBeInViewport({ ratio: 1 });
+  await expect(pinned('areaMm2')).not.toBeInViewport();
+});

@@ -86,10 +86,28 @@ test('acceptance 11: a landscape is not read, and corners tapped on it offline g
   ])
     await canvas.click({ position: { x, y } });
   await button(page, 'Close outline').click();
-  await expect(text(page, 'Still needed: One known size')).toBeVisible();
-  await field(page, 'Overall width').pressSequentially('40');
+  await button(page, /Still needed: One known size$/).click();
+  await expect(field(page, 'Overall width')).toBeFocused();
+  await page.keyboard.type('40');
   await expect(field(page, 'Overall height')).toHaveValue('20');
   await expect(figure(page, 'kgPerM')).toHaveText('6.80');
+
+  await test.step('a size that is refused or empty leaves nothing to read, save or use', async () => {
+    await fill(page, { 'Overall width': '4o' });
+    await expect(text(page, 'To correct: Overall width')).toBeVisible();
+    await expect(area(page)).toBeHidden();
+    await expect(button(page, 'Use in calculator')).toBeDisabled();
+    await button(page, 'Save').click();
+    await expect(text(page, /^Nothing to save yet/)).toBeVisible();
+    await fill(page, { Density: '8.50' });
+    await expect(area(page)).toBeHidden();
+
+    await fill(page, { 'Overall width': '' });
+    await expect(text(page, 'Still needed: Overall width')).toBeVisible();
+    await field(page, 'Overall width').blur();
+    await expect(field(page, 'Overall width')).toHaveValue('40');
+    await expect(area(page)).toHaveText('800.0');
+  });
 
   await test.step('a crossed outline is marked, and undone', async () => {
     await dragIn(page.getByTestId('outline'), [0, 0], [1.1, 0.5]);

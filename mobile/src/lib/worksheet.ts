@@ -16,6 +16,8 @@ export interface Draft<I> {
 export interface WorksheetState<I extends Entries = Entries, O extends Outcome = Outcome> extends Draft<I> {
   outcome: O;
   focusedField?: string;
+  /** The outcome has no figures, because the inputs are not what a field on the screen says. */
+  withheld?: boolean;
   /** Rises each time that other work replaces the inputs whole. */
   generation: number;
 }
@@ -27,6 +29,7 @@ export interface WorksheetState<I extends Entries = Entries, O extends Outcome =
 export class Worksheet<I extends Entries = Entries, O extends Outcome = Outcome> {
   readonly model: ToolModel<I, O>;
   private readonly store: StoreApi<WorksheetState>;
+  private readonly unsettled = new Map<string, string | undefined>();
   private nextStep?: ReturnType<typeof setTimeout>;
 
   constructor(model: ToolModel<I, O>, draft: Draft<I>) {
@@ -46,6 +49,7 @@ export class Worksheet<I extends Entries = Entries, O extends Outcome = Outcome>
 
   replace({ inputs, opened, unsaved }: Draft<I>): void {
     const generation = this.getState().generation + 1;
+    this.unsettled.clear();
     this.store.setState({ inputs, opened, unsaved, outcome: this.evaluate(inputs), generation }, true);
   }
 
@@ -57,12 +61,37 @@ export class Worksheet<I extends Entries = Entries, O extends Outcome = Outcome>
     this.store.setState({ focusedField });
   }
 
+  /**
+   * Takes the results away while a field whose text is not among the inputs is refused or, with no `problem`, empty.
+   * Gives the function that brings them back.
+   */
+  withhold(label: string, problem: string | undefined): () => void {
+    const publish = (): void =>
+      this.store.setState({ outcome: this.evaluate(this.getState().inputs), withheld: this.unsettled.size > 0 });
+    this.unsettled.set(label, problem);
+    publish();
+    return () => {
+      if (this.unsettled.delete(label)) publish();
+    };
+  }
+
   summary(): Summary | undefined {
-    const { inputs } = this.getState();
-    return this.model.summarise(inputs, this.model.evaluate(inputs));
+    const { inputs, withheld } = this.getState();
+    return withheld ? undefined : this.model.summarise(inputs, this.model.evaluate(inputs));
+  }
+
+  private withoutResults(outcome: O): O {
+    const problems = { ...outcome.problems };
+    const needed: string[] = [];
+    for (const [label, problem] of this.unsettled) {
+      if (problem) problems[label] = problem;
+      else needed.push(label);
+    }
+    return { ...outcome, problems, needed, warnings: [], figures: [] };
   }
 
   private evaluate(inputs: I): O {
+    if (this.unsettled.size > 0) return this.withoutResults(this.model.evaluate(inputs));
     const steps = this.model.evaluateInSteps?.(inputs);
     if (!steps) return this.model.evaluate(inputs);
     clearTimeout(this.nextStep);

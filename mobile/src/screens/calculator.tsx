@@ -14,10 +14,9 @@ import { ShapePicker } from '@/components/section/shape-picker';
 import { SizeFields } from '@/components/section/size-fields';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { ToolBody } from '@/components/worksheet/tool-body';
+import { ToolBody, useTwoColumns } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
 import { UnitSwitch } from '@/components/worksheet/unit-switch';
-import { useWide } from '@/hooks/use-wide';
 import { useWorksheet } from '@/hooks/use-worksheet';
 
 function LabelledUnit(): ReactNode {
@@ -33,7 +32,7 @@ function LabelledUnit(): ReactNode {
 
 export default function CalculatorScreen(): ReactNode {
   const sheet = useWorksheet(calculatorModel);
-  const wide = useWide();
+  const wide = useTwoColumns();
   return (
     <ToolPage readout={<CalculatorReadout />}>
       <ToolBody

@@ -1,5 +1,6 @@
 import Cylinder from 'lucide-react-native/icons/cylinder';
 import Flame from 'lucide-react-native/icons/flame';
+import Percent from 'lucide-react-native/icons/percent';
 import Recycle from 'lucide-react-native/icons/recycle';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Weight from 'lucide-react-native/icons/weight';
@@ -12,7 +13,8 @@ import { Panel } from '@/components/ui/panel';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { FigureTiles, type TileLook } from '@/components/worksheet/figure-tiles';
 import { Readout } from '@/components/worksheet/readout';
-import { Remarks } from '@/components/worksheet/remarks';
+import { MoreNeeded } from '@/components/worksheet/remarks';
+import { ResultsToCome } from '@/components/worksheet/results-to-come';
 import { ToolBody } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
 
@@ -25,6 +27,7 @@ const LOSSES: Record<string, TileLook> = {
   recoverableKg: { icon: Recycle, tone: 'action' },
   netLossKg: { icon: Flame, tone: 'error' },
   totalLossKg: { icon: TrendingDown, tone: 'quiet' },
+  yieldPct: { icon: Percent, tone: 'brass' },
 };
 
 export default function FoundryScreen(): ReactNode {
@@ -40,7 +43,8 @@ export default function FoundryScreen(): ReactNode {
   );
   const results = (
     <>
-      <Remarks />
+      <ResultsToCome text="The mould weight, each loss in kg and the yield of one heat." />
+      <MoreNeeded />
       <FigureTiles tiles={MOULDS} />
       <Waterfall />
       <FigureTiles tiles={LOSSES} />

@@ -15,6 +15,7 @@ import { FigureLines } from '@/components/worksheet/figure-lines';
 import { FigureTiles, type TileLook } from '@/components/worksheet/figure-tiles';
 import { Readout } from '@/components/worksheet/readout';
 import { Remarks } from '@/components/worksheet/remarks';
+import { ResultsToCome } from '@/components/worksheet/results-to-come';
 import { ToolBody } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
@@ -57,6 +58,7 @@ export default function OrderPlanScreen(): ReactNode {
         results={
           <>
             <Remarks remedy={(warning) => <MismatchRemedy warning={warning} />} />
+            <ResultsToCome text="The metal to buy, and the heats, moulds and billets to make." />
             <FigureTiles tiles={TILES} />
             <FigureLines title="For the floor" ids={FOR_THE_FLOOR} />
             <QuoteOrder />

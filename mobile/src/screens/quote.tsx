@@ -8,6 +8,7 @@ import { EntryField } from '@/components/worksheet/entry-field';
 import { FigureLines } from '@/components/worksheet/figure-lines';
 import { Readout } from '@/components/worksheet/readout';
 import { Remarks } from '@/components/worksheet/remarks';
+import { ResultsToCome } from '@/components/worksheet/results-to-come';
 import { ToolBody } from '@/components/worksheet/tool-body';
 import { ToolPage } from '@/components/worksheet/tool-page';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
@@ -47,6 +48,7 @@ export default function QuoteScreen(): ReactNode {
         results={
           <>
             <Remarks />
+            <ResultsToCome text="The prices for the customer and, apart from them, your costs." />
             <FigureLines title="What the customer sees" ids={PRICES} />
             <FigureLines title="Your costs, never shared" ids={COSTS} />
           </>

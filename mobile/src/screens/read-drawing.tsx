@@ -32,7 +32,7 @@ const DRAWING: CaptureSubject<'drawing', DrawingInputs> = {
 };
 
 const READOUT = ['kgPerM', 'areaMm2'];
-const LINES = ['kgPerFt', 'lbPerFt'];
+const LINES = ['areaMm2', 'kgPerFt', 'lbPerFt'];
 
 function DrawingPage(): ReactNode {
   const started = useWatch(useWorksheet(drawingModel), ({ unsaved, opened }) => unsaved || !!opened);
@@ -50,10 +50,10 @@ function DrawingPage(): ReactNode {
           <>
             <ReadingBanner />
             <OutlinePanel />
-            <Panel title="Shape and sizes">
+            <Panel title="Shape and sizes" action={<UnitSwitch />}>
               <ShapePicker />
               <SizeFields />
-              <HollowControls beside={<UnitSwitch />} />
+              <HollowControls />
               <MaterialField />
             </Panel>
           </>

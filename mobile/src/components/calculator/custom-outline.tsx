@@ -14,6 +14,7 @@ import { Field } from '@/components/patterns/field';
 import { Notice } from '@/components/patterns/notice';
 import { Button } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
+import { useIndexedField } from '@/components/worksheet/field-index';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
 const WAYS = [
@@ -29,6 +30,7 @@ function PointList(): ReactNode {
   );
   return (
     <Field
+      ref={useIndexedField(POINTS_FIELD, 'Points')}
       mono
       multiline
       label="Points"

@@ -6,8 +6,15 @@ import { useWorksheet } from '@/hooks/use-worksheet';
 
 /** The section as typed. Until its sizes are there, a faint one shows which size is which. */
 export function LiveViews(): ReactNode {
-  const { inputs, outcome, focusedField } = useAfterPaint(useWorksheet(calculatorModel));
+  const { inputs, outcome, focusedField, withheld } = useAfterPaint(useWorksheet(calculatorModel));
   const { shape, material } = inputs;
   const guide = useMemo(() => ({ ...SHAPES[shape].sample, metal: material.family }), [shape, material.family]);
-  return <SectionViews offerDie picture={outcome.picture ?? guide} faint={!outcome.picture} litField={focusedField} />;
+  return (
+    <SectionViews
+      offerDie
+      picture={outcome.picture ?? guide}
+      faint={withheld || !outcome.picture}
+      litField={focusedField}
+    />
+  );
 }

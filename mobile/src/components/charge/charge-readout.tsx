@@ -4,13 +4,17 @@ import { Text } from '@/components/ui/text';
 import { Readout } from '@/components/worksheet/readout';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
-const HEADLINE = ['costPerKg', 'pourOffKg', 'addedKg'];
+/** What to pour off leads, as the additions would overfill the furnace without it. */
+const HEADLINE = ['pourOffKg', 'costPerKg', 'addedKg'];
 
 /** Keeps its line while it is empty, so that the fields below stay still. */
 function Additions(): ReactNode {
   const additions = useWatch(useWorksheet(chargeModel), ({ inputs, outcome }) => {
     if (inputs.job !== 'correct') return undefined;
-    return outcome.plan?.lines.map(({ figure }) => `${figure.label}\u00a0${figure.text}`).join(' · ') || '\u00a0';
+    return (
+      outcome.plan?.lines.map(({ figure }) => [figure.label, figure.text, figure.unit].join('\u00a0')).join(' · ') ||
+      '\u00a0'
+    );
   });
   return additions ? (
     <Text variant="strong" className="px-4 pb-2">

@@ -8,9 +8,10 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { FigureLines } from '@/components/worksheet/figure-lines';
 import { Remarks } from '@/components/worksheet/remarks';
+import { ResultsToCome } from '@/components/worksheet/results-to-come';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
-const TOTALS = ['meltKg', 'burntKg', 'totalCost'];
+const TOTALS = ['addedKg', 'meltKg', 'burntKg', 'totalCost', 'costPerKg'];
 
 const Plan = memo(function Plan({ plan: { request, lines, check } }: { plan: ChargePlan }): ReactNode {
   const verdict = <Tag label={VERDICT_WORDS[check.verdict]} tone={check.verdict === 'met' ? 'met' : 'warning'} />;
@@ -49,6 +50,7 @@ export function ChargeResults(): ReactNode {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       {obstacle ? <Notice tone="error" text={obstacle} /> : null}
+      {!obstacle && !solving && <ResultsToCome text="The kg of each metal, its cost and the composition to expect." />}
       <View className="gap-3" style={{ display: isCurrent ? 'flex' : 'none' }}>
         {drawn && <Plan plan={drawn} />}
       </View>

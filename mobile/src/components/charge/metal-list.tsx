@@ -1,4 +1,12 @@
-import { addMetal, chargeModel, metalOfAlloy, MOST_CHARGE_METALS, pureMetal, type ChargeMetal } from '@billetwise/core';
+import {
+  addMetal,
+  chargeModel,
+  formatCounted,
+  metalOfAlloy,
+  MOST_CHARGE_METALS,
+  pureMetal,
+  type ChargeMetal,
+} from '@billetwise/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
@@ -9,7 +17,6 @@ import { Fold } from '@/components/patterns/fold';
 import { Notice } from '@/components/patterns/notice';
 import { Button } from '@/components/ui/button';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
-import { countOf } from '@/lib/store';
 import { useMeltableAlloys } from './heat-fields';
 import { MetalRows } from './metal-rows';
 
@@ -25,7 +32,7 @@ export function MetalList(): ReactNode {
     else sheet.update((inputs) => addMetal(inputs, metal));
   }
 
-  const hint = `${countOf(metals.length, 'metal')}. ${isCharge ? 'Open one to set its least and most.' : 'Price them all for the cheapest mix.'}`;
+  const hint = `${formatCounted(metals.length, 'metal')}. ${isCharge ? 'Open one to set its least and most.' : 'Price them all for the cheapest mix.'}`;
   return (
     <Fold
       key={String(isCharge)}

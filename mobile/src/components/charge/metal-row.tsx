@@ -49,7 +49,7 @@ export const MetalRow = memo(function MetalRow({ metal, hasLeast }: Props): Reac
           aria-expanded={open}
           onPress={() => setOpen(!open)}
           style={{ flexBasis: width }}
-          className="-ml-1 min-h-11.5 grow flex-row items-center gap-1 rounded-control active:bg-pressed"
+          className="-ml-1 min-h-11.5 grow-[99] flex-row items-center gap-1 rounded-control active:bg-pressed"
         >
           <Icon icon={open ? ChevronDown : ChevronRight} tone="quiet" size={18} />
           <View className="flex-1">
@@ -57,7 +57,7 @@ export const MetalRow = memo(function MetalRow({ metal, hasLeast }: Props): Reac
             <Bounds metal={metal} hasLeast={hasLeast} />
           </View>
         </Pressable>
-        <View style={{ width }}>
+        <View className="max-w-full grow" style={{ width }}>
           <EntryField
             field={chargeField('price', id)}
             label={`Price of ${name}`}

@@ -13,7 +13,7 @@ export function CalculatorButton(): ReactNode {
       label="Use in calculator"
       variant="primary"
       icon={Calculator}
-      disabled={useWatch(sheet, ({ outcome }) => !outcome.section)}
+      disabled={useWatch(sheet, ({ outcome, withheld }) => withheld || !outcome.section)}
       onPress={() => drafts.open(calculatorModel, calculatorInputsFromDrawing(sheet.getState().inputs))}
     />
   );

@@ -8,7 +8,7 @@ import { Tag } from '@/components/ui/tag';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
 export function CrossChecks(): ReactNode {
-  const checks = useWatch(useWorksheet(drawingModel), ({ outcome }) => outcome.crossChecks);
+  const checks = useWatch(useWorksheet(drawingModel), ({ outcome, withheld }) => (withheld ? [] : outcome.crossChecks));
   return checks.map(({ label, printed, ours, agrees, verdict }) => (
     <Panel key={label} title={`Cross-check: ${label.toLowerCase()}`}>
       <FactLine label="On the drawing">{printed}</FactLine>

@@ -6,6 +6,7 @@ import { useWorksheet } from '@/hooks/use-worksheet';
 
 /** The 3D bar and the dimensioned section, once there is one. */
 export function SectionPreview(): ReactNode {
-  const { outcome, focusedField } = useAfterPaint(useWorksheet<Entries, Outcome & { picture?: SectionPicture }>());
-  return outcome.picture && <SectionViews picture={outcome.picture} litField={focusedField} />;
+  const { outcome, focusedField, withheld } =
+    useAfterPaint(useWorksheet<Entries, Outcome & { picture?: SectionPicture }>());
+  return outcome.picture && <SectionViews picture={outcome.picture} faint={withheld} litField={focusedField} />;
 }

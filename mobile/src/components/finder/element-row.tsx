@@ -54,7 +54,7 @@ function ElementLabel({ element }: { element: string }): ReactNode {
       <Text aria-hidden variant="heading" tone={broken ? 'error' : 'ink'} style={{ width: useTextWidth(34) }}>
         {element}
       </Text>
-      <Text variant="small" tone={broken ? 'error' : 'quiet'}>
+      <Text variant="small" tone={broken ? 'error' : 'quiet'} className="shrink">
         {caption}
       </Text>
     </View>
@@ -76,7 +76,6 @@ export const ElementRow = memo(function ElementRow({
         hideLabel
         field={element}
         label={element}
-        unit="%"
         keySet={READING_KEYS}
         className="flex-1"
         write={(inputs, field, text) => withFindings(setEntry(inputs, field, text), alloys)}

@@ -14,6 +14,7 @@ import { SearchBox } from '@/components/patterns/search-box';
 import { Sheet } from '@/components/patterns/sheet';
 import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
+import { ResultsToCome } from '@/components/worksheet/results-to-come';
 import { useWatch } from '@/hooks/use-worksheet';
 import { push } from '@/lib/navigation';
 import { CheckDetail } from './check-detail';
@@ -65,6 +66,7 @@ const Results = memo(function Results({ inputs }: { inputs: FinderInputs }): Rea
           <CheckDetail correctable check={target} />
         </Panel>
       )}
+      {!matches && <ResultsToCome text="The grades that the reading meets, and the limits on which the others fail." />}
       {matches && alloys.length > 0 && (
         <>
           <Search label="Search results" value={query} onChangeText={setQuery} />

@@ -26,7 +26,7 @@ export function ReadingPanel(): ReactNode {
     />
   );
   return (
-    <Panel title="Measured" action={paste}>
+    <Panel title="Measured, %" action={paste}>
       <View className="gap-1.5">
         {USUAL_ELEMENTS.map((element) => (
           <ElementRow key={element} element={element} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Columns } from '@/components/patterns/columns';
 import { Panel } from '@/components/ui/panel';
 import { EntryField } from '@/components/worksheet/entry-field';
+import { Warnings } from '@/components/worksheet/remarks';
 import { UnitSwitch } from '@/components/worksheet/unit-switch';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
@@ -20,6 +21,7 @@ export function MouldFields(): ReactNode {
         <EntryField field="mouldLength" label="Mould length" />
       </Columns>
       <MouldCount />
+      <Warnings />
     </Panel>
   );
 }

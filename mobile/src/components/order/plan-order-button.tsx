@@ -10,7 +10,7 @@ import {
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { use, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
-import { LenderContext } from '@/hooks/use-worksheet';
+import { LenderContext, useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import type { Drafts } from '@/lib/drafts';
 import type { SavedCalculation } from '@/lib/store';
 import { useDrafts } from '@/providers/drafts';
@@ -33,6 +33,7 @@ function lastSetup(drafts: Drafts, calculations: readonly SavedCalculation[]): T
 export function PlanOrderButton({ getStart }: Props): ReactNode {
   const drafts = useDrafts();
   const calculations = useCalculationStore();
+  const withheld = useWatch(useWorksheet(), (state) => state.withheld);
   // On borrowed inputs, a new plan would replace the work that lent them.
   if (use(LenderContext)) return null;
 
@@ -48,5 +49,5 @@ export function PlanOrderButton({ getStart }: Props): ReactNode {
     );
   }
 
-  return <Button label="Plan order" icon={ClipboardList} onPress={plan} />;
+  return <Button label="Plan order" icon={ClipboardList} disabled={withheld} onPress={plan} />;
 }

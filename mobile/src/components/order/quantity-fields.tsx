@@ -1,8 +1,9 @@
 import type { QuantityEntries } from '@billetwise/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Columns } from '@/components/patterns/columns';
-import { Choices } from '@/components/ui/choices';
 import { Panel } from '@/components/ui/panel';
+import { ChoiceField } from '@/components/worksheet/choice-field';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { UnitSwitch } from '@/components/worksheet/unit-switch';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
@@ -18,7 +19,7 @@ export function QuantityFields(): ReactNode {
   const basis = useWatch(sheet, ({ inputs }) => inputs.basis);
   return (
     <Panel>
-      <Choices
+      <ChoiceField
         label="Ordered by"
         options={BASES}
         value={basis}
@@ -32,7 +33,9 @@ export function QuantityFields(): ReactNode {
             <EntryField field="pieces" label="Pieces" inputMode="numeric" />
             <EntryField field="pieceLength" label="Piece length" />
           </Columns>
-          <UnitSwitch />
+          <View className="self-end">
+            <UnitSwitch />
+          </View>
         </>
       )}
     </Panel>

@@ -9,9 +9,11 @@ import {
   type Tracing,
   type Unit,
 } from '@billetwise/core';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Columns } from '@/components/patterns/columns';
 import { NumberField } from '@/components/patterns/number-field';
+import { useIndexedField } from '@/components/worksheet/field-index';
+import { useWorksheet } from '@/hooks/use-worksheet';
 import type { OutlineEditing } from './use-outline-editing';
 
 const SHOWN_DECIMALS: Record<Unit, number> = { mm: 2, inch: 4 };
@@ -19,6 +21,8 @@ const SHOWN_DECIMALS: Record<Unit, number> = { mm: 2, inch: 4 };
 /** Every key is applied to the outline as it was before the first, so the "4" on the way to "40" leaves no trace. */
 interface Typing {
   text: string;
+  /** The text is no size, so the outline does not stand for it. */
+  unsettled: boolean;
   problem?: string;
   before: Tracing;
   apply: OutlineMeasure['apply'];
@@ -35,17 +39,23 @@ function MeasureField({ measure, editing, unit }: Props & { measure: OutlineMeas
   const [typed, setTyped] = useState<Typing>();
   const typing = typed && sameContours(typed.after, tracing) ? typed : undefined;
   const { label, valueMm, signed } = measure;
+  const { unsettled, problem } = typing ?? {};
+  const sheet = useWorksheet();
+  useLayoutEffect(() => (unsettled ? sheet.withhold(label, problem) : undefined), [sheet, unsettled, label, problem]);
+  const input = useIndexedField(label, tracing.unscaled && !typing ? 'One known size' : label);
 
   function type(text: string): void {
     const { before, apply } = typing ?? { before: tracing, apply: measure.apply };
     const parsed = parseSize(text, unit, { signed });
     const after = parsed.status === 'ok' ? apply(parsed.value) : before;
-    setTyped({ text, problem: parsed.status === 'invalid' ? parsed.message : undefined, before, apply, after });
+    const refusal = parsed.status === 'invalid' ? parsed.message : undefined;
+    setTyped({ text, unsettled: parsed.status !== 'ok', problem: refusal, before, apply, after });
     editing.type(after, !!typing);
   }
 
   return (
     <NumberField
+      ref={input}
       label={label}
       unit={UNIT_MARK[unit]}
       // Number pads have no minus sign either.
@@ -54,9 +64,9 @@ function MeasureField({ measure, editing, unit }: Props & { measure: OutlineMeas
       value={
         typing?.text ?? (valueMm === undefined ? '' : formatPlain(roundTo(fromMm(valueMm, unit), SHOWN_DECIMALS[unit])))
       }
-      error={typing?.problem && `${typing.problem}. The outline is as it was.`}
+      error={problem}
       onChangeText={type}
-      onBlur={() => typing?.problem || setTyped(undefined)}
+      onBlur={() => problem || setTyped(undefined)}
     />
   );
 }

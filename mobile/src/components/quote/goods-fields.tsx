@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { LinkPanel } from '@/components/order/link-panel';
 import { QuantityFields } from '@/components/order/quantity-fields';
 import { Columns } from '@/components/patterns/columns';
-import { Choices } from '@/components/ui/choices';
 import { Panel } from '@/components/ui/panel';
+import { ChoiceField } from '@/components/worksheet/choice-field';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
@@ -21,7 +21,7 @@ export function GoodsFields(): ReactNode {
   const kind = useWatch(sheet, ({ inputs }) => inputs.kind);
   return (
     <>
-      <Choices
+      <ChoiceField
         label="Quote for"
         options={KINDS}
         value={kind}

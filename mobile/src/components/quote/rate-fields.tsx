@@ -1,10 +1,9 @@
 import { quoteModel } from '@billetwise/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Columns } from '@/components/patterns/columns';
-import { Choices } from '@/components/ui/choices';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
+import { ChoiceField } from '@/components/worksheet/choice-field';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import { CurrencyField } from './currency-field';
@@ -25,17 +24,12 @@ export function RateFields(): ReactNode {
       </Columns>
       <Columns>
         <EntryField field="conversion" label="Conversion cost" unit={`/${per}`} placeholder="0" />
-        <View className="gap-1">
-          <Text aria-hidden variant="label">
-            Conversion per
-          </Text>
-          <Choices
-            label="Conversion per"
-            options={PER}
-            value={per}
-            onChange={(conversionPer) => sheet.update((inputs) => ({ ...inputs, conversionPer }))}
-          />
-        </View>
+        <ChoiceField
+          label="Conversion per"
+          options={PER}
+          value={per}
+          onChange={(conversionPer) => sheet.update((inputs) => ({ ...inputs, conversionPer }))}
+        />
       </Columns>
       <Columns least={84}>
         <EntryField field="margin" label="Margin" unit="%" placeholder="0" hint="Of the price" />

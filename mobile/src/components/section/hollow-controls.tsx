@@ -11,8 +11,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Columns } from '@/components/patterns/columns';
 import { Checkbox } from '@/components/ui/checkbox';
-import { Choices } from '@/components/ui/choices';
-import { Text } from '@/components/ui/text';
+import { ChoiceField } from '@/components/worksheet/choice-field';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 
@@ -32,6 +31,7 @@ export function HollowControls({ beside }: { beside?: ReactNode }): ReactNode {
   const sheet = useWorksheet<SectionEntries>();
   const [shape, hollow, kind] = useWatch(sheet, ({ inputs }) => [inputs.shape, inputs.hollow, inputs.bore] as const);
   const { bores, hollowHint } = SHAPES[shape];
+  if (bores.length === 0 && !beside) return null;
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-2">
@@ -45,17 +45,12 @@ export function HollowControls({ beside }: { beside?: ReactNode }): ReactNode {
         <View className="ml-auto flex-row items-center gap-2">{beside}</View>
       </View>
       {hollow && bores.length > 1 && (
-        <View className="gap-1">
-          <Text aria-hidden variant="label">
-            Bore
-          </Text>
-          <Choices
-            label="Bore"
-            options={bores.map((value) => ({ value, label: BORE_KIND_LABELS[value] }))}
-            value={kind ?? 'round'}
-            onChange={(bore) => sheet.update((inputs) => ({ ...inputs, bore }))}
-          />
-        </View>
+        <ChoiceField
+          label="Bore"
+          options={bores.map((value) => ({ value, label: BORE_KIND_LABELS[value] }))}
+          value={kind ?? 'round'}
+          onChange={(bore) => sheet.update((inputs) => ({ ...inputs, bore }))}
+        />
       )}
       {hollow && bores.length > 0 && (
         <Columns>

@@ -1,10 +1,9 @@
-import { drawDieFace, drawSection, type DrawingFrame, type SectionPicture } from '@billetwise/core';
+import { drawDieFace, drawSection, formatCounted, type DrawingFrame, type SectionPicture } from '@billetwise/core';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Choices } from '@/components/ui/choices';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { useWide } from '@/hooks/use-wide';
 import { colors } from '@/lib/theme';
 import { BarView } from './bar/bar-view';
 import { DrawingView } from './drawing-view';
@@ -12,6 +11,7 @@ import { metalColour } from './metal-colour';
 
 /** Until the panel has been measured. */
 const SMALL_PHONE_WIDTH = 326;
+const HEIGHT = { least: 196, most: 320, perWidth: 0.6 };
 
 type ViewId = 'bar' | 'flat' | 'die';
 
@@ -50,9 +50,12 @@ function DieView({ picture, frame, litField }: ViewProps & { frame: DrawingFrame
       </Text>
     );
   }
-  const count = die.cavities.length;
   return (
-    <View accessible role="img" aria-label={`Die face with ${count} ${count === 1 ? 'cavity' : 'cavities'}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Die face with ${formatCounted(die.cavities.length, 'cavity', 'cavities')}`}
+    >
       <DrawingView drawing={drawDieFace(contours, die, frame)} metal={metalColour(picture)} litField={litField} />
       {!die.fits && (
         <Text variant="label" tone="error" className="absolute left-2 top-2">
@@ -72,7 +75,7 @@ export const SectionViews = memo(function SectionViews({
 }: ViewProps & { offerDie?: boolean }): ReactNode {
   const [view, setView] = useState<ViewId | 'flat-instead'>('bar');
   const [width, setWidth] = useState(SMALL_PHONE_WIDTH);
-  const height = useWide() ? 300 : 196;
+  const height = Math.min(Math.max(Math.round(width * HEIGHT.perWidth), HEIGHT.least), HEIGHT.most);
   const frame = useMemo(() => ({ width, height }), [width, height]);
   const withDie = offerDie || shown.picture.die !== undefined;
   const options = useMemo(() => VIEWS.filter(({ value }) => withDie || value !== 'die'), [withDie]);

@@ -11,9 +11,9 @@ import { PhotoButtons } from '@/components/capture/photo-buttons';
 import { PhotoTips } from '@/components/capture/photo-tips';
 import { ZoomCanvas } from '@/components/capture/zoom-canvas';
 import { Notice } from '@/components/patterns/notice';
-import { Choices } from '@/components/ui/choices';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
+import { ChoiceField } from '@/components/worksheet/choice-field';
 import { EntryField } from '@/components/worksheet/entry-field';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import { heldPhoto } from '@/lib/images/held-photos';
@@ -34,7 +34,7 @@ function KnownSize({ known }: { known: 'length' | 'size' }): ReactNode {
   ] as const;
   return (
     <>
-      <Choices
+      <ChoiceField
         label="The size that you measured"
         options={options}
         value={known}

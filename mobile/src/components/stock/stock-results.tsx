@@ -1,6 +1,8 @@
 import { calculatorInputsFromSection, componentModel } from '@billetwise/core';
+import Boxes from 'lucide-react-native/icons/boxes';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Tally4 from 'lucide-react-native/icons/tally-4';
 import Weight from 'lucide-react-native/icons/weight';
 import { useDeferredValue, type ReactNode } from 'react';
@@ -13,13 +15,17 @@ import { Text } from '@/components/ui/text';
 import { FigureLines } from '@/components/worksheet/figure-lines';
 import { FigureTiles, type TileLook } from '@/components/worksheet/figure-tiles';
 import { Remarks } from '@/components/worksheet/remarks';
+import { ResultsToCome } from '@/components/worksheet/results-to-come';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import { BarPicture } from './bar-picture';
 
-const LENGTHS: Record<string, TileLook> = { cutLengthMm: { icon: Scissors }, totalLengthM: { icon: Ruler } };
-const METAL: Record<string, TileLook> = {
-  totalKg: { icon: Weight, tone: 'brass' },
-  partsPerBar: { icon: Tally4, tone: 'brass' },
+const TILES: Record<string, TileLook> = {
+  cutLengthMm: { icon: Scissors },
+  totalLengthM: { icon: Ruler },
+  totalKg: { icon: Weight },
+  partsPerBar: { icon: Tally4 },
+  bars: { icon: Boxes, tone: 'brass' },
+  barsKg: { icon: ShoppingCart, tone: 'brass' },
 };
 const LINES = ['partsToCut', 'swarfKg'];
 
@@ -60,8 +66,8 @@ export function StockResults(): ReactNode {
     <>
       <Remarks />
       <Stock />
-      <FigureTiles tiles={LENGTHS} />
-      <FigureTiles tiles={METAL} />
+      <ResultsToCome text="The length and weight of the batch, and the bars to buy." />
+      <FigureTiles tiles={TILES} />
       <BarPicture />
       <FigureLines ids={LINES} />
       <NextSteps />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { NumberField, type NumberFieldProps } from '@/components/patterns/number-field';
 import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
+import { useIndexedField } from './field-index';
 
 interface Props<I> extends Omit<NumberFieldProps, 'value' | 'onChangeText' | 'error' | 'fractions'> {
   /** Its key in `rawEntries`. One of the model's `sizeFields` is in the worksheet's unit. */
@@ -27,6 +28,7 @@ export function EntryField<I extends Entries>({ field, read, write = setEntry, .
   );
   return (
     <NumberField
+      ref={useIndexedField(field, props['aria-label'] ?? props.label)}
       value={text ?? ''}
       error={problem}
       unit={unit && UNIT_MARK[unit]}

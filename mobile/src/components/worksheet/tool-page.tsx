@@ -6,6 +6,7 @@ import { LenderContext, useWatch, useWorksheet } from '@/hooks/use-worksheet';
 import { goBack } from '@/lib/navigation';
 import { toolOfType } from '@/lib/tools';
 import { useCalculations } from '@/providers/records';
+import { FieldIndex } from './field-index';
 import { WorkingProvider } from './working-sheet';
 import { WorksheetActions } from './worksheet-actions';
 
@@ -35,8 +36,10 @@ export function ToolPage({ readout, children }: Props): ReactNode {
           )
         }
       >
-        {readout ? <View className="border-b border-hairline bg-panel">{readout}</View> : null}
-        <Fragment key={generation}>{children}</Fragment>
+        <FieldIndex>
+          {readout ? <View className="border-b border-hairline bg-panel">{readout}</View> : null}
+          <Fragment key={generation}>{children}</Fragment>
+        </FieldIndex>
       </Page>
     </WorkingProvider>
   );

@@ -10,6 +10,7 @@ export function UnitSwitch(): ReactNode {
   const unit = useWatch(sheet, ({ inputs }) => inputs.unit);
   return (
     <Choices
+      snug
       label="Unit"
       options={UNIT_OPTIONS}
       value={unit}
