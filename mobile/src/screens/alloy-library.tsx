@@ -1,4 +1,4 @@
-import { searchAlloys, type Alloy, type AlloyFilter } from '@billetwise/core';
+import { formatCounted, searchAlloys, type Alloy, type AlloyFilter } from '@billetwise/core';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, startTransition, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +11,6 @@ import { SearchBox } from '@/components/patterns/search-box';
 import { SearchedList } from '@/components/patterns/searched-list';
 import { Button } from '@/components/ui/button';
 import { push } from '@/lib/navigation';
-import { countOf } from '@/lib/store';
 import { useGrades } from '@/providers/grades';
 
 const open = ({ id }: Alloy): void => push('GradeDetail', { id });
@@ -55,9 +54,10 @@ export default function AlloyLibraryScreen(): ReactNode {
     );
   }
 
-  const total = countOf(grades.length, 'grade');
+  const total = formatCounted(grades.length, 'grade');
   return (
     <Page
+      aboveKeyboard
       title="Alloy Library"
       subtitle={found.length < grades.length ? `${found.length} of ${total}` : total}
       actions={COMPARE}

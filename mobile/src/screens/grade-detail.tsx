@@ -55,11 +55,11 @@ export default function GradeDetailScreen({ route: { params } }: ScreenProps<'Gr
             {alloy.caution ? <Notice tone="warning" text={alloy.caution} /> : null}
             <CompositionPanel alloy={alloy} />
             <GradeActions alloy={alloy} />
-            <PropertiesPanel alloy={alloy} />
           </>
         }
         results={
           <>
+            <PropertiesPanel alloy={alloy} />
             <EquivalentsPanel alloy={alloy} />
             {(!alloy.own || alloy.sources) && <SourcesPanel alloy={alloy} />}
           </>

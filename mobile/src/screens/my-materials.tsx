@@ -1,4 +1,4 @@
-import { searchAlloys, type Alloy } from '@billetwise/core';
+import { formatCounted, formatPlain, searchAlloys, type Alloy } from '@billetwise/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,12 +14,13 @@ import { SearchedList } from '@/components/patterns/searched-list';
 import { SyncTag } from '@/components/sync/sync-tag';
 import { Button } from '@/components/ui/button';
 import { push } from '@/lib/navigation';
-import { countOf } from '@/lib/store';
 import { useGrades } from '@/providers/grades';
 import { useMaterialStore, useSyncStatus } from '@/providers/records';
 
 const add = (): void => push('MaterialForm');
 const edit = ({ id }: Alloy): void => push('MaterialForm', { id });
+const detailOf = ({ density, name }: Alloy): string =>
+  [`${formatPlain(density)} g/cm³`, name].filter(Boolean).join(' · ');
 
 const NO_MATCH = <Placeholder icon={SearchX} title="No material matches" text="Try part of its name." />;
 
@@ -47,7 +48,12 @@ export default function MyMaterialsScreen(): ReactNode {
   const [query, setQuery] = useState('');
 
   const renderItem = ({ item }: { item: Alloy }): ReactElement => (
-    <AlloyRow showDensity alloy={item} onPress={edit} actions={<DeleteMaterial id={item.id} name={item.designation} />}>
+    <AlloyRow
+      alloy={item}
+      detail={detailOf(item)}
+      onPress={edit}
+      actions={<DeleteMaterial id={item.id} name={item.designation} />}
+    >
       <SyncTag sync={store.get(item.id)?.sync} />
     </AlloyRow>
   );
@@ -55,8 +61,9 @@ export default function MyMaterialsScreen(): ReactNode {
   const any = mine.length > 0;
   return (
     <Page
+      aboveKeyboard
       title="My Materials"
-      subtitle={any ? countOf(mine.length, 'material') : undefined}
+      subtitle={any ? formatCounted(mine.length, 'material') : undefined}
       actions={any && <Button label="Add" aria-label="Add material" variant="primary" icon={Plus} onPress={add} />}
     >
       {any ? (

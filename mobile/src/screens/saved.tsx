@@ -1,3 +1,4 @@
+import { formatCounted } from '@billetwise/core';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { SavedFilters, type SavedFilter } from '@/components/saved/saved-filters
 import { SavedList } from '@/components/saved/saved-list';
 import { Button } from '@/components/ui/button';
 import { searchSaved } from '@/lib/saved/search-saved';
-import { countOf, type Opened } from '@/lib/store';
+import type { Opened } from '@/lib/store';
 import { useCalculations } from '@/providers/records';
 
 export default function SavedScreen(): ReactNode {
@@ -39,9 +40,9 @@ export default function SavedScreen(): ReactNode {
     setFilter({});
   }
 
-  const total = countOf(all.length, 'calculation');
+  const total = formatCounted(all.length, 'calculation');
   return (
-    <Page title="Saved" subtitle={shown.length === all.length ? total : `${shown.length} of ${total}`}>
+    <Page aboveKeyboard title="Saved" subtitle={shown.length === all.length ? total : `${shown.length} of ${total}`}>
       <View className="w-full max-w-[800px] flex-1 gap-3 self-center pt-3">
         <View className="gap-3 px-4">
           <SearchBox label="Search by name or material" value={query} onChangeText={setQuery} />

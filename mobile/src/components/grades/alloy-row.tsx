@@ -22,6 +22,8 @@ const SWATCHES = {
 interface Props {
   alloy: Alloy;
   onPress: (alloy: Alloy) => void;
+  /** In place of its caption. */
+  detail?: string;
   chosen?: boolean;
   showDensity?: boolean;
   actions?: ReactNode;

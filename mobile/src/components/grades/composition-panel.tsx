@@ -27,7 +27,7 @@ function Line({ label, text, children }: { label?: string; text?: string; childr
           {text}
         </Text>
       </View>
-      <View aria-hidden className="min-w-36 flex-1 flex-row items-center">
+      <View aria-hidden className="min-w-32 flex-1 flex-row items-center">
         {children}
       </View>
     </View>

@@ -1,11 +1,9 @@
 import type { MaterialForm } from '@billetwise/core';
 import type { ReactNode } from 'react';
 import { useController, type FieldPathByValue } from 'react-hook-form';
-import { View } from 'react-native';
 import { Field, type FieldProps } from '@/components/patterns/field';
 import { NumberField } from '@/components/patterns/number-field';
-import { Choices } from '@/components/ui/choices';
-import { Text } from '@/components/ui/text';
+import { ChoiceField } from '@/components/worksheet/choice-field';
 
 type TextPath = FieldPathByValue<MaterialForm, string>;
 
@@ -44,12 +42,5 @@ interface ChoiceProps {
 
 export function FormChoice({ name, label, options }: ChoiceProps): ReactNode {
   const { field } = useController<MaterialForm, TextPath>({ name });
-  return (
-    <View className="gap-1">
-      <Text aria-hidden variant="label">
-        {label}
-      </Text>
-      <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
-    </View>
-  );
+  return <ChoiceField label={label} options={options} value={field.value} onChange={field.onChange} />;
 }

@@ -1,14 +1,14 @@
+import { formatCounted } from '@billetwise/core';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/patterns/confirm-sheet';
 import { Button } from '@/components/ui/button';
-import { countOf } from '@/lib/store';
 import { useCalculations, useMaterials } from '@/providers/records';
 import { useSession } from '@/providers/session';
 
 export function DeleteAccountButton(): ReactNode {
   const { deleteAccount } = useSession();
   const [attempt, setAttempt] = useState<{ busy?: boolean; error?: string }>();
-  const work = `${countOf(useCalculations().length, 'calculation')} and ${countOf(useMaterials().length, 'material')}`;
+  const work = `${formatCounted(useCalculations().length, 'calculation')} and ${formatCounted(useMaterials().length, 'material')}`;
 
   async function confirm(): Promise<void> {
     setAttempt({ busy: true });

@@ -1,8 +1,8 @@
+import { formatCounted } from '@billetwise/core';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/patterns/confirm-sheet';
 import { Button } from '@/components/ui/button';
-import { countOf } from '@/lib/store';
 import { useSyncStatus } from '@/providers/records';
 import { useSession } from '@/providers/session';
 
@@ -18,7 +18,7 @@ export function SignOutButton(): ReactNode {
       <Button label="Sign out" icon={LogOut} onPress={() => setAsking(true)} />
       <ConfirmSheet
         open={asking}
-        title={unsent > 0 ? `${countOf(unsent, 'change')} not synced` : 'Sign out?'}
+        title={unsent > 0 ? `${formatCounted(unsent, 'change')} not synced` : 'Sign out?'}
         text={
           unsent > 0
             ? 'Signing out clears this phone, so what has not reached your account will be lost. To keep it, stay signed in until it syncs.'

@@ -1,4 +1,4 @@
-import { LIMITS } from '@billetwise/core';
+import { formatCounted, LIMITS } from '@billetwise/core';
 import { useState } from 'react';
 import { formatWait, useCountdown } from '@/hooks/use-countdown';
 import type { ApiFailure } from '@/lib/api/client';
@@ -70,8 +70,7 @@ export function useSignIn(): SignIn {
     if (result.ok) {
       await signIn(result.data);
     } else if (result.kind === 'refused' && result.attemptsLeft !== undefined) {
-      const left = result.attemptsLeft;
-      setWrong({ code, message: `Wrong code. ${left} ${left === 1 ? 'attempt' : 'attempts'} left.` });
+      setWrong({ code, message: `Wrong code. ${formatCounted(result.attemptsLeft, 'attempt')} left.` });
     } else {
       report(result, () => verify(to, code));
     }
