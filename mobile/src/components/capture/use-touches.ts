@@ -43,6 +43,16 @@ export function useTouches(touches: Touches): ComposedGesture {
       drag?.end?.(completed);
       drag = undefined;
     };
+    // Babel makes a worklet of every gesture callback, with its own copy of each variable. So state changes only here.
+    const spread = ([a, b]: Point[]): void => {
+      if (!b) return;
+      end(false);
+      const [wasA = a, wasB = b] = fingers;
+      fingers = [a, b];
+      const factor = distanceBetween(a, b) / (distanceBetween(wasA, wasB) || 1);
+      latest.current.onPinch?.(factor, midpointOf(wasA, wasB), midpointOf(a, b));
+    };
+    const lift = (): void => void (fingers = []);
 
     // Only a worklet can hand a touch back to the scroll view before the finger has moved.
     const pan = Gesture.Pan()
@@ -66,19 +76,9 @@ export function useTouches(touches: Touches): ComposedGesture {
 
     const pinch = Gesture.Pinch()
       .runOnJS(true)
-      .onTouchesMove(({ allTouches: [a, b] }) => {
-        if (!b) return;
-        end(false);
-        const [wasA = a, wasB = b] = fingers;
-        fingers = [a, b];
-        latest.current.onPinch?.(
-          distanceBetween(a, b) / (distanceBetween(wasA, wasB) || 1),
-          midpointOf(wasA, wasB),
-          midpointOf(a, b),
-        );
-      })
-      .onTouchesUp(() => void (fingers = []))
-      .onFinalize(() => void (fingers = []));
+      .onTouchesMove(({ allTouches }) => spread(allTouches))
+      .onTouchesUp(() => lift())
+      .onFinalize(() => lift());
 
     const tap = Gesture.Tap()
       .runOnJS(true)
