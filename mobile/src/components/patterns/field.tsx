@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Input, type InputProps } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export interface FieldProps extends InputProps {
   label: string;
@@ -30,6 +31,7 @@ const UnitMark = memo(function UnitMark({ text }: { text: string }): ReactNode {
 });
 
 export function Field({ label, hideLabel, unit, error, hint, className, ...input }: FieldProps): ReactNode {
+  useAnnouncement(error);
   return (
     <View className={cx('gap-1', className)}>
       {!hideLabel && <Label text={label} />}

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { colors } from '@/lib/theme';
 
 const ICONS = { action: Info, met: CircleCheck, warning: TriangleAlert, error: CircleAlert };
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'action', children }: Props): ReactNode {
+  useAnnouncement(tone === 'error' ? text : undefined);
   return (
     <View
       className="gap-3 rounded-panel border p-3"

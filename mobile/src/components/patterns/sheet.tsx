@@ -48,7 +48,13 @@ function SheetFrame({ title, onClose, tall, children }: Props): ReactNode {
     </View>
   );
   return (
-    <View role="dialog" aria-modal aria-label={title} className="absolute inset-0 web:overflow-clip">
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0 web:overflow-clip"
+    >
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-page/80" />
       <BottomSheet
         accessible={false}

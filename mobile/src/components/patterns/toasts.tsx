@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { colors, fonts } from '@/lib/theme';
 
-const ABOVE_QUICK_BAR = 64;
+/** Clears the quick bar or, while typing, the fraction keys. */
+const ABOVE_BAR = 64;
 
 const LOOK = {
   style: { backgroundColor: colors.sheet, borderColor: colors.edge, borderWidth: 1, borderRadius: 6, padding: 12 },
@@ -21,7 +23,7 @@ const LOOK = {
 } as const;
 
 export function Toasts(): ReactNode {
-  const offset = useSafeAreaInsets().bottom + ABOVE_QUICK_BAR;
+  const offset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + ABOVE_BAR;
   return (
     <Toaster
       theme="dark"

@@ -11,12 +11,14 @@ interface Props<T> {
   onChange: (value: T) => void;
   /** One row that scrolls sideways, in place of rows that share the width. */
   scroll?: boolean;
+  /** For a set that shares a row. On a phone, options that may grow take the whole of it. */
+  snug?: boolean;
   /** What scrolls ahead of the options. */
   leading?: ReactNode;
 }
 
 /** Exactly one of a few options. */
-export function Choices<T>({ label, options, value, onChange, scroll, leading }: Props<T>): ReactNode {
+export function Choices<T>({ label, options, value, onChange, scroll, snug, leading }: Props<T>): ReactNode {
   const chips = (
     <View role="radiogroup" aria-label={label} className={cx('flex-row gap-2', !scroll && 'flex-wrap')}>
       {options.map((option) => (
@@ -26,7 +28,7 @@ export function Choices<T>({ label, options, value, onChange, scroll, leading }:
           label={option.label}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
-          className={scroll ? undefined : 'grow'}
+          className={scroll || snug ? undefined : 'grow'}
         />
       ))}
     </View>

@@ -1,11 +1,14 @@
 import { cx } from 'class-variance-authority';
 import { cssInterop } from 'nativewind';
 import { createContext, use, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/lib/theme';
 import { SheetInput } from './sheet-input';
 
 cssInterop(SheetInput, { className: 'style' });
+
+/** An iPhone's number pads have no key that closes them, until the field names one. */
+const CLOSING_KEY = Platform.select({ ios: 'done' as const });
 
 /** A sheet rises above the keyboard only for its own kind of input. */
 export const InSheetContext = createContext(false);
@@ -44,12 +47,14 @@ export function Input({
       <Box
         aria-invalid={invalid}
         autoCorrect={false}
+        enterKeyHint={props.multiline ? undefined : CLOSING_KEY}
         keyboardAppearance="dark"
         placeholderTextColor={colors.quiet}
         cursorColor={colors.action}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={cx(
-          'w-0 flex-1 px-3 py-2 text-field text-ink web:scroll-my-12 web:outline-none',
+          // Given a line height, iOS sets a field's text below its middle.
+          'w-0 flex-1 px-3 py-2 text-[1rem] text-ink web:scroll-my-12 web:text-field web:outline-none',
           mono ? 'font-mono' : 'font-sans',
           props.multiline ? 'max-h-60 min-h-28' : 'min-h-11',
         )}
