@@ -15,6 +15,7 @@ function Shortcut({ tool }: { tool: Tool }): ReactNode {
     <Pressable
       role="button"
       aria-current={current}
+      accessibilityState={{ selected: current }}
       onPress={() => switchTo(tool.id)}
       className={cx(
         'min-h-13 flex-1 items-center justify-center gap-0.5 border-t-2 active:bg-pressed',

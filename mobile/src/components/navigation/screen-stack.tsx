@@ -37,6 +37,8 @@ function LinkedScreen({ route: { params } }: ScreenProps<'Linked'>): ReactNode {
 /** Once Home shows, the other screens' code follows, so that a browser has it when the signal drops. */
 async function fetchScreens(): Promise<void> {
   await TOOL_SCREENS.Home.fetch();
+  // On a phone import() runs the code at once, which would hold up Home's first frame.
+  await new Promise((resolve) => setTimeout(resolve));
   for (const screen of [...Object.values(TOOL_SCREENS), GradeDetail, GradeCompare, MaterialForm]) void screen.fetch();
 }
 
@@ -45,7 +47,8 @@ export function ScreenStack(): ReactNode {
   useEffect(() => void fetchScreens(), []);
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a sideways drag anywhere would go back, and such drags turn the bar and move corners.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenListeners={({ route }) => ({ focus: () => useScreenName.setState(route.name) })}
     >

@@ -19,6 +19,7 @@ function MenuEntry({ tool }: { tool: Tool }): ReactNode {
     <Pressable
       role="button"
       aria-current={current}
+      accessibilityState={{ selected: current }}
       onPress={() => switchTo(tool.id)}
       className={cx(
         'min-h-11 flex-row items-center gap-3 rounded-control px-3 active:bg-pressed',
