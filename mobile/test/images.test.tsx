@@ -12,7 +12,6 @@ const mockUploads: unknown[] = [];
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: async () => null,
   requestCameraPermissionsAsync: async () => ({ granted: false }),
-  requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
   launchImageLibraryAsync: async () => ({
     assets: [{ uri: 'file:///a.heic', width: 4000, height: 3000, mimeType: 'image/heic' }],
   }),
@@ -57,7 +56,8 @@ jest.mock('@/lib/analysis/server-analysis', () => {
   return { serverAnalysis: () => jest.requireActual('@/lib/analysis/server-analysis').serverAnalysis({ request }) };
 });
 
-const showsArea = (text: string) => waitFor(() => expect(screen.getByTestId('figure-areaMm2')).toHaveTextContent(text));
+const showsArea = (text: string) =>
+  waitFor(() => expect(screen.getAllByTestId('figure-areaMm2')[0]).toHaveTextContent(text));
 
 test('a photo is picked, sent, corrected and shared as a PDF', async () => {
   global.FormData = require('react-native/Libraries/Network/FormData').default;

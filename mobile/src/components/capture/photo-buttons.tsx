@@ -13,10 +13,7 @@ import { interruptedPhoto, pickPhoto, type PhotoSource } from '@/lib/images/pick
 /** Takes a picked image on to its crop. */
 export const PickedContext = createContext<((photo: Photo) => void) | undefined>(undefined);
 
-const DENIED: Record<PhotoSource, string> = {
-  camera: `${APP_NAME} may not use the camera. Allow it in the phone's settings.`,
-  library: `${APP_NAME} may not open your photos. Allow it in the phone's settings.`,
-};
+const DENIED = `${APP_NAME} may not use the camera. Allow it in the phone's settings.`;
 
 export function PhotoButtons({ primary }: { primary?: boolean }): ReactNode {
   const onPicked = use(PickedContext);
@@ -35,7 +32,7 @@ export function PhotoButtons({ primary }: { primary?: boolean }): ReactNode {
     setProblem(undefined);
     try {
       const picked = await pickPhoto(source);
-      if (picked === 'denied') setProblem({ text: DENIED[source], denied: true });
+      if (picked === 'denied') setProblem({ text: DENIED, denied: true });
       else if (picked !== 'cancelled') onPicked?.(picked);
     } catch (error) {
       setProblem({ text: refusalText(error) });

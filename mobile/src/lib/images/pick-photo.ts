@@ -3,7 +3,6 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { NOT_AN_IMAGE, PhotoRefusal, type Photo } from './photo';
@@ -21,17 +20,19 @@ function photoOf({ uri, width, height, mimeType }: ImagePickerAsset): Photo {
   return { uri, width, height, mimeType: mimeType ?? '' };
 }
 
+/** Only the camera can be denied: the system's picker hands over the chosen image alone, and needs no permission. */
 export async function pickPhoto(source: PhotoSource): Promise<Photo | 'denied' | 'cancelled'> {
-  const [ask, launch] =
-    source === 'camera'
-      ? [requestCameraPermissionsAsync, launchCameraAsync]
-      : [requestMediaLibraryPermissionsAsync, launchImageLibraryAsync];
-  if (!(await ask()).granted) return 'denied';
+  const camera = source === 'camera';
+  if (camera && !(await requestCameraPermissionsAsync()).granted) return 'denied';
 
-  const { assets } = await launch({ mediaTypes: 'images', shouldDownloadFromNetwork: true }).catch(() => {
-    throw new PhotoRefusal(source === 'camera' ? 'The camera could not be opened. Choose an image.' : NOT_AN_IMAGE);
-  });
-  return assets ? photoOf(assets[0]) : 'cancelled';
+  return (camera ? launchCameraAsync : launchImageLibraryAsync)({ mediaTypes: 'images' }).then(
+    ({ assets }) => (assets ? photoOf(assets[0]) : 'cancelled'),
+    (error: { code?: string }) => {
+      // Up to Android 9 the camera asks for storage too.
+      if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+      throw new PhotoRefusal(camera ? 'The camera could not be opened. Choose an image.' : NOT_AN_IMAGE);
+    },
+  );
 }
 
 /** Android may close the app behind the camera to free memory. The photo then waits for the next start. */
