@@ -4,15 +4,18 @@ import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Me
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import ServerOff from 'lucide-react-native/icons/server-off';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Shell } from '@/components/navigation/shell';
 import { ErrorBoundary } from '@/components/patterns/error-boundary';
+import { Placeholder } from '@/components/patterns/placeholder';
 import { SheetHost } from '@/components/patterns/sheet-host';
 import { Toasts } from '@/components/patterns/toasts';
 import { SyncPrompts } from '@/components/sync/sync-prompts';
+import { API_URL_MISSING } from '@/lib/api-address';
 import { colors } from '@/lib/theme';
 import { DraftsProvider } from '@/providers/drafts';
 import { GradesProvider } from '@/providers/grades';
@@ -46,6 +49,15 @@ function Gate(): ReactNode {
   }, [ready]);
 
   if (!ready) return null;
+  if (API_URL_MISSING) {
+    return (
+      <Placeholder
+        icon={ServerOff}
+        title="This build has no server address"
+        text="Ask whoever supplied the app to build it again with EXPO_PUBLIC_API_URL set."
+      />
+    );
+  }
   if (status === 'signed-in') return <SignedIn />;
   return (
     <SheetHost>
