@@ -15,7 +15,7 @@ interface KeyTarget {
 export const useKeyTarget = create<{ target?: KeyTarget }>(() => ({}));
 
 // A browser moves the focus to whatever is pressed, and the keys would go with it.
-const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event): void => event.preventDefault() } });
+export const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event): void => event.preventDefault() } });
 
 /** The keys that a phone's number pad lacks. */
 export function FractionKeys(): ReactNode {
