@@ -7,6 +7,7 @@ import { ScrollBody } from '@/components/patterns/scroll-body';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { AnalysisFailure } from '@/lib/analysis/analyse';
+import { UNREACHABLE } from '@/lib/api/client';
 import type { Photo } from '@/lib/images/photo';
 import { PhotoPreview } from './photo-preview';
 
@@ -34,7 +35,7 @@ export function FailedStep({ failure: { status, reason }, photo, markLabel, ...o
   return (
     <ScrollBody>
       <Notice tone={status === 'unreachable' ? 'warning' : 'error'} text={MESSAGES[status]}>
-        {reason ? <Text>{reason}</Text> : null}
+        {reason && reason !== UNREACHABLE.message ? <Text>{reason}</Text> : null}
         {status !== 'unread' && <Button label="Try again" onPress={on.onRetry} />}
       </Notice>
       <Columns least={240}>

@@ -22,7 +22,7 @@ export function PickerButton({ label, value, aside, onPress }: Props): ReactNode
         role="button"
         aria-label={`${label}: ${value} ${aside ?? ''}`.trim()}
         onPress={onPress}
-        className="min-h-11.5 flex-row items-center gap-2 rounded-control border border-edge bg-page pl-3 pr-2 active:bg-pressed"
+        className="min-h-11.5 flex-row items-center gap-2 rounded-control border border-edge bg-page py-2 pl-3 pr-2 active:bg-pressed"
       >
         <Text variant="field" numberOfLines={1} className="flex-1">
           {value}
