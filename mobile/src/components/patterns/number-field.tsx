@@ -1,4 +1,4 @@
-import { FRACTION_KEYS, pressFractionKey } from '@billetwise/core';
+import { FRACTION_KEYS, pressFractionKey, type Unit } from '@billetwise/core';
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { InSheetContext } from '@/components/ui/input';
 import { Field, type FieldProps } from './field';
@@ -12,6 +12,28 @@ export interface KeySet {
 }
 
 const FRACTIONS: KeySet = { name: 'Fraction keys', keys: FRACTION_KEYS, press: pressFractionKey };
+
+const SIGN_KEY = '+/−';
+
+/** Adds the minus sign, which number pads lack too. The other keys work on what follows it. */
+function withSign({ name, keys, press }: KeySet): KeySet {
+  return {
+    name,
+    keys: [SIGN_KEY, ...keys],
+    press(text, key) {
+      const size = text.replace(/^\s*[-−]/, '');
+      const negative = size !== text;
+      if (key === SIGN_KEY) return negative ? size : `-${size}`;
+      return (negative ? '-' : '') + press(size, key);
+    },
+  };
+}
+
+/** For a coordinate, by its unit. */
+export const SIGNED_KEYS: Record<Unit, KeySet> = {
+  mm: withSign({ name: 'Sign key', keys: [], press: (text) => text }),
+  inch: withSign(FRACTIONS),
+};
 
 export interface NumberFieldProps extends FieldProps {
   value: string;
