@@ -93,6 +93,7 @@ test('acceptance 11: a landscape is not read, and corners tapped on it offline g
   await expect(figure(page, 'kgPerM')).toHaveText('6.80');
 
   await test.step('a size that is refused or empty leaves nothing to read, save or use', async () => {
+    await field(page, 'Overall width').blur();
     await fill(page, { 'Overall width': '4o' });
     await expect(text(page, 'To correct: Overall width')).toBeVisible();
     await expect(area(page)).toBeHidden();

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { Columns } from '@/components/patterns/columns';
+import { Grid } from '@/components/patterns/grid';
 import { Page } from '@/components/patterns/page';
 import { ScrollBody } from '@/components/patterns/scroll-body';
 import { Tile } from '@/components/patterns/tile';
 import { RecentWork } from '@/components/saved/recent-work';
 import { Text } from '@/components/ui/text';
 import { useTools } from '@/hooks/use-tools';
-import { useWide } from '@/hooks/use-wide';
 import { go } from '@/lib/navigation';
 
 export default function HomeScreen(): ReactNode {
@@ -14,13 +13,13 @@ export default function HomeScreen(): ReactNode {
   return (
     <Page title="Home">
       <ScrollBody broad>
-        <Columns least={useWide() ? 220 : 150}>
+        <Grid least={150} most={4}>
           {tiles.map(({ id, title, icon, group, hint }) => (
             <Tile key={id} titled label={title} icon={icon} tone={group?.tone ?? 'action'} onPress={() => go(id)}>
               <Text variant="small">{hint}</Text>
             </Tile>
           ))}
-        </Columns>
+        </Grid>
         <RecentWork />
       </ScrollBody>
     </Page>

@@ -42,7 +42,7 @@ export function MetalList(): ReactNode {
     >
       <MetalRows metals={metals} hasLeast={isCharge} />
       {metals.length < MOST_CHARGE_METALS ? (
-        <Columns least={180}>
+        <Columns least={204}>
           <Button label="Add scrap or material" icon={Plus} onPress={() => setPicking(true)} />
           <AddElement label="Add pure metal" listed={listed} onAdd={(element) => add(pureMetal(element))} />
         </Columns>

@@ -11,7 +11,7 @@ import {
 } from '@billetwise/core';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Columns } from '@/components/patterns/columns';
-import { NumberField } from '@/components/patterns/number-field';
+import { NumberField, SIGNED_KEYS } from '@/components/patterns/number-field';
 import { useIndexedField } from '@/components/worksheet/field-index';
 import { useWorksheet } from '@/hooks/use-worksheet';
 import type { OutlineEditing } from './use-outline-editing';
@@ -58,8 +58,8 @@ function MeasureField({ measure, editing, unit }: Props & { measure: OutlineMeas
       ref={input}
       label={label}
       unit={UNIT_MARK[unit]}
-      // Number pads have no minus sign either.
-      fractions={unit === 'inch' || signed}
+      fractions={unit === 'inch'}
+      keySet={signed ? SIGNED_KEYS[unit] : undefined}
       selectTextOnFocus={valueMm !== undefined}
       value={
         typing?.text ?? (valueMm === undefined ? '' : formatPlain(roundTo(fromMm(valueMm, unit), SHOWN_DECIMALS[unit])))

@@ -50,7 +50,7 @@ export function SavedRow({ calculation, actions }: Props): ReactNode {
   return (
     <Row title={name} onPress={open} leading={thumbnail} actions={actions}>
       {summary && summary.subject !== name && (
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small" numberOfLines={2}>
           {summary.subject}
         </Text>
       )}

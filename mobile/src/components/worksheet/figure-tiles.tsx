@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { Columns } from '@/components/patterns/columns';
+import { View } from 'react-native';
+import { Grid } from '@/components/patterns/grid';
 import { Tile } from '@/components/patterns/tile';
 import type { Tone } from '@/lib/theme';
 import { FigureHint, FigureValue, useFigurePart, useShownIds } from './figure-value';
@@ -23,10 +24,12 @@ const FigureTile = memo(function FigureTile({
   return (
     <Tile label={useFigurePart(id, 'label') ?? ''} icon={icon} tone={tone} onPress={() => showWorking(id)}>
       <FigureValue id={id} variant="figure" />
-      {alsoIn?.map((other) => (
-        <FigureValue key={other} id={other} variant="mono" />
-      ))}
-      <FigureHint id={id} />
+      <View className="min-h-5 justify-center">
+        {alsoIn?.map((other) => (
+          <FigureValue key={other} id={other} variant="mono" />
+        ))}
+        <FigureHint id={id} />
+      </View>
     </Tile>
   );
 });
@@ -36,10 +39,10 @@ export function FigureTiles({ tiles }: { tiles: Record<string, TileLook> }): Rea
   const ids = useShownIds(Object.keys(tiles));
   if (ids.length === 0) return null;
   return (
-    <Columns least={150}>
+    <Grid least={150} most={ids.length % 3 === 0 ? 3 : 2}>
       {ids.map((id) => (
         <FigureTile key={id} id={id} {...tiles[id]} />
       ))}
-    </Columns>
+    </Grid>
   );
 }
