@@ -7,6 +7,9 @@ import { useWatch, useWorksheet } from '@/hooks/use-worksheet';
 /** What to pour off leads, as the additions would overfill the furnace without it. */
 const HEADLINE = ['pourOffKg', 'costPerKg', 'addedKg'];
 
+/** Larger, the pinned additions would leave no room over the keyboard. The page lists them at full size. */
+const MOST_TEXT_SCALE = 1.3;
+
 /** Keeps its line while it is empty, so that the fields below stay still. */
 function Additions(): ReactNode {
   const additions = useWatch(useWorksheet(chargeModel), ({ inputs, outcome }) => {
@@ -17,7 +20,7 @@ function Additions(): ReactNode {
     );
   });
   return additions ? (
-    <Text variant="strong" className="px-4 pb-2">
+    <Text variant="strong" maxFontSizeMultiplier={MOST_TEXT_SCALE} className="px-4 pb-2">
       {additions}
     </Text>
   ) : null;

@@ -73,7 +73,7 @@ export function Waterfall(): ReactNode {
                 <Text>{label}</Text>
                 <FigureHint id={`${id}Kg`} />
               </View>
-              <FigureValue id={`${id}Kg`} variant="mono" />
+              <FigureValue id={`${id}Kg`} variant="mono" className="ml-auto" />
             </View>
             <View className="h-4 flex-row">
               <LiveBar stage={id} />

@@ -63,6 +63,7 @@ function Heading({ text }: { text: string }): ReactNode {
 export function CompareTable({ alloys, onRemove }: { alloys: Alloy[]; onRemove: (alloy: Alloy) => void }): ReactNode {
   const { limits, properties } = compareAlloys(alloys);
   const differing = limits.filter(({ differs }) => differs).length;
+  const roomy = useWide() || alloys.length < 3;
   return (
     <View className="w-full max-w-[900px] flex-1 self-center">
       <Line>
@@ -74,7 +75,7 @@ export function CompareTable({ alloys, onRemove }: { alloys: Alloy[]; onRemove: 
             onPress={() => onRemove(alloy)}
             className="min-h-11 flex-1 justify-center rounded-control active:bg-pressed"
           >
-            <Text variant="strong" tone={alloy.family} numberOfLines={2}>
+            <Text variant={roomy ? 'strong' : 'monoSmall'} tone={alloy.family} numberOfLines={2}>
               {alloy.designation}
             </Text>
             <View className="flex-row items-center gap-1">

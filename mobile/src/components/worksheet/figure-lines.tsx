@@ -14,7 +14,7 @@ const FigureLine = memo(function FigureLine({ id }: { id: string }): ReactNode {
       className="-mb-px min-h-11 justify-center border-b border-hairline px-3 py-2 active:bg-pressed"
     >
       <FactLine label={useFigurePart(id, 'label') ?? ''}>
-        <FigureValue id={id} variant="mono" />
+        <FigureValue id={id} variant="mono" className="ml-auto" />
       </FactLine>
       <FigureHint id={id} />
     </Pressable>

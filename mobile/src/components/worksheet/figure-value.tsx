@@ -1,4 +1,5 @@
 import type { Figure, Outcome } from '@billetwise/core';
+import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
@@ -38,10 +39,10 @@ function Digits({ id, variant, tone }: Props): ReactNode {
   );
 }
 
-export function FigureValue(props: Props): ReactNode {
+export function FigureValue({ className, ...props }: Props & { className?: string }): ReactNode {
   const unit = useFigurePart(props.id, 'unit');
   return (
-    <View className="shrink flex-row flex-wrap items-baseline">
+    <View className={cx('shrink flex-row flex-wrap items-baseline', className)}>
       <Digits {...props} />
       {unit ? <Text variant="small">{` ${unit}`}</Text> : null}
     </View>
