@@ -1,6 +1,6 @@
 import { contoursArea, distanceBetween, type Ring, ringArea, ringsOf, type Contours } from '@billetwise/core';
 import simplify from 'simplify-js';
-import { sumOf } from '../raster/statistics';
+import { median, sumOf } from '../raster/statistics';
 import { THICKEST_STROKE_PX } from '../scale/lines';
 import { extentOf, isMarked, lengthOf } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
@@ -35,10 +35,11 @@ export function isPenLine({ contours, box }: Candidate, { spans, thinPx }: Dimen
 
   const inner = sumOf(contours.holes, perimeter);
   if ((2 * sumOf(contours.holes, ringArea)) / inner < NARROWEST_CHAMBER * wallPx) return true;
-  if (perimeter(contours.outline) > LEAST_ARMS * inner) return false;
+  const hasArms = perimeter(contours.outline) > LEAST_ARMS * inner;
   // An overall size runs to the outer edge of metal, and to the middle of a line.
   const shortfalls = strong
     .map((span) => lengthOf(extentOf(box, span.axis)) - lengthOf(span))
     .filter((short) => Math.abs(short) < 1.5 * wallPx);
-  return wallPx <= HEAVY_PEN * thinPx || shortfalls.every((short) => short > wallPx / 2);
+  const isSizedOutside = median(shortfalls) <= wallPx / 3;
+  return [hasArms, isSizedOutside, wallPx > HEAVY_PEN * thinPx].filter(Boolean).length < 2;
 }

@@ -13,6 +13,7 @@ const EDGE_LEVEL = 140;
 const REGROWTH = Math.SQRT2;
 /** Two openings that leave the same pixels, to within this, found the same thing. */
 const SAME_AREA = 1.002;
+const SPARE = 1.35;
 
 /** Sections filled in black: what is left when everything as thin as a dimension line is worn away. */
 export function solidCandidates(page: Page, thinPx: number, textPx: number): Candidate[] {
@@ -38,7 +39,7 @@ export function solidCandidates(page: Page, thinPx: number, textPx: number): Can
       if (areas.some((other) => ratio(area, other) < SAME_AREA)) return [];
       // A wall that only just survives has been worn through in places.
       const whole = toCandidate('solid', page, mask, within, textPx).filter(
-        ({ contours }) => meanWallPx(contours) > 2 * radiusPx + 1,
+        ({ contours }) => meanWallPx(contours) > SPARE * 2 * radiusPx,
       );
       if (whole.length > 0) areas.push(area);
       return whole;

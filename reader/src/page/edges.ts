@@ -11,8 +11,9 @@ export interface Edge {
 
 /** Grey levels across two pixels: above a photo's noise, below a faint line. */
 const LEAST_CONTRAST = 24;
-/** An edge counts as level within about 22 degrees. */
+/** One pixel's edge may slope by 22 degrees, and a whole edge by 15. Hatching slopes more. */
 const STEEPEST = 0.4;
+const MOST_TILT = 0.27;
 /** Longer than the strokes of lettering. */
 const SHORTEST_PX = 28;
 /** The most that an edge may bow from end to middle, as a share of its length. An arc bows more. */
@@ -51,7 +52,8 @@ export function levelEdges(grey: Grey): Edge[] {
         const half = pixels.filter((i) => i % width < component.box.left + length / 2 === isLeft);
         return fitEdge(half, contrast.data, grey).slope;
       });
-      return Math.abs(left - right) / 4 <= MOST_BOW ? [{ ...fitEdge(pixels, contrast.data, grey), length }] : [];
+      const edge = { ...fitEdge(pixels, contrast.data, grey), length };
+      return Math.abs(left - right) / 4 <= MOST_BOW && Math.abs(edge.slope) <= MOST_TILT ? [edge] : [];
     });
   });
 }

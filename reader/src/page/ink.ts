@@ -1,3 +1,4 @@
+import { longSide } from '../raster/box';
 import { labelComponents, maskOf } from '../raster/components';
 import { darkestNear, withoutStrokes } from '../raster/morphology';
 import { blank, type Grey, mapValues, type Mask, WHITE } from '../raster/raster';
@@ -20,7 +21,9 @@ export function findInk(grey: Grey): Mask {
   const tints = labelComponents(
     mapValues(ground, (value) => Number(value >= SOLID_LEVEL && value < (INK_LEVEL + WHITE) / 2)),
   );
-  const fills = tints.components.filter(({ area }) => area >= LEAST_FILL_SHARE * grey.data.length);
+  const fills = tints.components.filter(
+    ({ area, box }) => area >= Math.max(LEAST_FILL_SHARE * grey.data.length, STROKE_WINDOW_PX * longSide(box)),
+  );
   const filled = maskOf(tints, fills).data;
   const cores = darkestNear(grey, CORE_WINDOW_PX).data;
 

@@ -1,5 +1,5 @@
 import type { Point } from '@billetwise/core';
-import { countSet, darkerThan, type Grey, type Mask } from '../raster/raster';
+import { countSet, darkerThan, type Mask } from '../raster/raster';
 import { flatten } from './flatten';
 import { findInk, INK_LEVEL } from './ink';
 import type { Loaded } from './load';

@@ -19,7 +19,7 @@ const STRAY_SLOPE = 0.004;
 const PROPOSERS = 24;
 /** With less edge than this, a direction borrows the other's turn. */
 const LEAST_SUPPORT_PX = 100;
-/** Keystone is believed between lines this far apart, and up to what a hand-held phone gives. */
+/** Keystone is believed between lines this long and this far apart, and up to what a hand-held phone gives. */
 const LEAST_APART_PX = 60;
 const MOST_SPREAD = 0.0005;
 /** A clean image stays as it is when this share of the best support is already level: the rest slopes by design. */
@@ -52,8 +52,9 @@ function refine(edges: Edge[], keystone: boolean): Fan {
 function findFan(edges: Edge[], keystone: boolean): Fan | undefined {
   const longest = edges.toSorted((a, b) => b.length - a.length).slice(0, PROPOSERS);
   const fans = longest.map(({ slope }) => ({ turn: slope, spread: 0 }));
-  for (const a of keystone ? longest : []) {
-    for (const b of longest.filter(({ offset }) => offset - a.offset >= LEAST_APART_PX)) {
+  const long = longest.filter(({ length }) => keystone && length >= LEAST_APART_PX);
+  for (const a of long) {
+    for (const b of long.filter(({ offset }) => offset - a.offset >= LEAST_APART_PX)) {
       const spread = (b.slope - a.slope) / (b.offset - a.offset);
       if (Math.abs(spread) <= MOST_SPREAD) fans.push({ turn: a.slope - spread * a.offset, spread });
     }

@@ -4,7 +4,7 @@ import { findLevels, type Levels, middlesOf, nearestLevel } from '../fit/levels'
 import { recogniseShape, type Standard } from '../fit/standard';
 import type { Candidate } from '../outline/candidate';
 import { boxCentre, boxGap, longSide } from '../raster/box';
-import { AXES, type Axis, type Extent, extentOf, lengthOf, middleOf, type Span } from '../scale/span';
+import { AXES, type Axis, type Extent, extentOf, middleOf, type Span } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
 import { type Vote, voteScale } from '../scale/vote';
 import type { PrintedNumber } from '../text/numbers';

@@ -7,7 +7,7 @@ const NUMBER = String.raw`(\d*[.,]?\d+)`;
 /** Each way of printing the figure, with what brings it to our unit. */
 const KG_PER_M: [string, number][] = [
   [String.raw`${NUMBER}\s*kgs?\.?\s*/?\s*m(?![23²])`, 1],
-  [String.raw`(?:kg|wt)\.?\s*/\s*m(?:tr)?[\s.:=)]*${NUMBER}`, 1],
+  [String.raw`(?:kg|wt)\.?\s*/\s*m(?:tr)?[\s.:=)]+${NUMBER}`, 1],
   [String.raw`${NUMBER}\s*lbs?\.?\s*/\s*ft`, KG_PER_LB / M_PER_FT],
 ];
 const AREA_MM2: [string, number][] = [
