@@ -25,6 +25,8 @@ export interface Clue {
   px: number;
   weight: number;
   span?: Span;
+  /** No line, sign or place ties it to the size: only its value does. */
+  isLoose?: boolean;
 }
 
 export const isRound = ({ kind }: PrintedNumber): boolean => kind === 'diameter' || kind === 'thread';
@@ -67,7 +69,9 @@ function withoutLine({ shownIn, px, isCertain }: Overall, number: PrintedNumber)
     return [from, to].some((edge) => Math.abs(edge - middleOf(extentOf(box, axis))) <= IN_LINE * heightPx);
   });
   if (!isOrdinate && !(isCertain && number.isSure)) return [];
-  return [{ number, value: number.value, px, weight: isOrdinate ? ORDINATE_WEIGHT : LOOSE_WEIGHT }];
+  return [
+    { number, value: number.value, px, weight: isOrdinate ? ORDINATE_WEIGHT : LOOSE_WEIGHT, isLoose: !isOrdinate },
+  ];
 }
 
 export function findClues(overall: Overall, { spans, numbers, textPx }: Annotations): Clue[] {

@@ -46,7 +46,7 @@ export function findCuttings(
   { strong, dimensionLines, numbers }: Annotations,
 ): Groups[] {
   const cuts = [
-    strong.filter(isMarked),
+    strong.filter((span) => isMarked(span) && span.number.isSure),
     [...strong, ...dimensionLines],
     strong,
     [...strong, ...dimensionLines, ...shafts],

@@ -88,6 +88,17 @@ function missesScale({ views, strong, witnesses, scale, linework }: Claim): bool
   return !linework.isPhoto && longest !== undefined && !witnesses.has(longest.number);
 }
 
+/** Where most of a view's dimensions disagree, they are misread, and one of them may fit a size by chance. */
+function isOutvoted({ views, sizes, strong, matches, witnesses, textPx }: Claim): boolean {
+  const agreed = [...matches, ...sizes.map(({ clue }) => clue)].map((evidence) => evidence?.span);
+  const own = strong.filter((span) =>
+    views.some((view) => isWithin(view, span) && gapBetween(view, span) <= REACH * textPx),
+  );
+  const against = own.filter((span) => !agreed.includes(span)).length;
+  const restsOnValue = sizes.some(({ clue }) => clue?.isLoose);
+  return against > (restsOnValue ? Math.max(0, own.length - against - 1) : witnesses.size);
+}
+
 /** Any one of these shows that a layout is not the whole part at its true scale. */
 export const OBJECTIONS: ((claim: Claim) => boolean)[] = [
   runsPast,
@@ -95,4 +106,5 @@ export const OBJECTIONS: ((claim: Claim) => boolean)[] = [
   isOutgrown,
   isContradicted,
   missesScale,
+  isOutvoted,
 ];
