@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { queryOnce } from '../../dev/database';
 import { apiClient } from '../support/api-client';
 import { atOnce } from '../support/many';
@@ -17,10 +17,13 @@ export async function startWriters(server: () => ProductionServer) {
   const counts = { acknowledged: 0, repeated: 0 };
   const held = new Map<string, string | null>();
   let writing = true;
+  let pauseMs = 0;
+  let testEnded = false;
+  onTestFinished(() => void (testEnded = true));
 
   async function change(token: string, method: string, path: string, fields?: object) {
     const headers = { 'Idempotency-Key': randomUUID(), 'Content-Type': 'application/json' };
-    for (; ; counts.repeated++) {
+    for (; !testEnded; counts.repeated++) {
       const answer = await apiClient(server().url, token)
         .send(method, path, JSON.stringify(fields), headers)
         .catch(() => undefined);
@@ -31,14 +34,16 @@ export async function startWriters(server: () => ProductionServer) {
       }
       await sleep(200);
     }
+    return {};
   }
 
   async function keepWriting({ token }: { token: string }) {
-    for (let round = 0; writing; round++) {
+    for (let round = 0; writing && !testEnded; round++) {
       const { id } = await change(token, 'POST', '/calculations', DIE_12);
       const name = round % 3 === 0 ? null : `Edited ${round}`;
       await change(token, name ? 'PUT' : 'DELETE', `/calculations/${id}`, name ? { name } : undefined);
       held.set(id, name);
+      await sleep(pauseMs);
     }
   }
 
@@ -47,6 +52,8 @@ export async function startWriters(server: () => ProductionServer) {
   return {
     counts,
     stop,
+    /** Flat out, they leave a reader too little of a small machine to finish in its 30 seconds. */
+    easeOff: () => void (pauseMs = 1000),
     async makeProgress() {
       const goal = counts.acknowledged + 10 * CLIENTS;
       await Promise.race([finished, vi.waitUntil(() => counts.acknowledged >= goal, 120_000)]);
