@@ -4,7 +4,6 @@ import { LIMITS } from './limits';
 import { phoneSchema } from './phone';
 
 export const FEATURE_FLAGS = ['charge-mix', 'quote'] as const;
-export type FeatureFlag = (typeof FEATURE_FLAGS)[number];
 
 export const userSchema = z.object({
   id: z.string(),

@@ -31,7 +31,6 @@ export const calculationFieldsSchema = z.object({
 export type CalculationFields = z.infer<typeof calculationFieldsSchema>;
 
 export const calculationSchema = calculationFieldsSchema.extend(recordStampSchema.shape);
-export type Calculation = z.infer<typeof calculationSchema>;
 
 export const createCalculationSchema = calculationFieldsSchema.extend({
   id: recordIdSchema.optional(),

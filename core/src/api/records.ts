@@ -13,7 +13,6 @@ export const recordStampSchema = z.object({
   createdAt: z.string(),
   updatedAt: z.string(),
 });
-export type RecordStamp = z.infer<typeof recordStampSchema>;
 
 /** The answer to a repeated POST or PUT whose record has been deleted since. */
 export const deletedRecordSchema = recordStampSchema

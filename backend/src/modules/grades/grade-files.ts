@@ -14,7 +14,7 @@ interface FileRow {
 
 const identified = z.object({ id: z.string().max(100) });
 
-export function importRefused(problems: string[]): OperatorError {
+function importRefused(problems: string[]): OperatorError {
   return new OperatorError([...problems, 'Nothing was changed.'].join('\n'));
 }
 
