@@ -1,4 +1,4 @@
-import { distanceBetween, enclosingCircle, movePoint, type Point, type Ring } from '@billetwise/core';
+import { clamp, distanceBetween, enclosingCircle, type Point, type Ring } from '@billetwise/core';
 import { profileAlong } from '../photos/profile';
 import { type Box, boxAround } from '../raster/box';
 import { bestOf, median } from '../raster/statistics';
@@ -52,8 +52,9 @@ function asWholeShape(outline: Ring): EndView | undefined {
   const { flatsAlong, sizePx, share } = bestOf(fits, (fit) => fit.share)!;
   if (share < LEAST_FIT) return undefined;
   const along = (axis: Axis): number => (flatsAlong && flatsAlong !== axis ? CORNERS_PER_FLAT * sizePx : sizePx);
-  const corners = [-0.5, 0.5].map((half) => movePoint(centre, perAxis(along), half));
-  return { stockShape: flatsAlong ? 'hex' : 'round', sizePx, box: boxAround(corners) };
+  const withinShape = (point: Point): Point =>
+    perAxis((axis) => clamp(point[axis], centre[axis] - along(axis) / 2, centre[axis] + along(axis) / 2));
+  return { stockShape: flatsAlong ? 'hex' : 'round', sizePx, box: boxAround(outline.map(withinShape)) };
 }
 
 function asCutCircle(outline: Ring): EndView | undefined {

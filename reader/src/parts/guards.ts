@@ -17,7 +17,7 @@ const NEAR_MISS = 1.12;
 const TELLING_PX = 100;
 
 /** A layout taken for the part, with all that it is judged on. */
-export interface Claim extends Measured, Annotations {
+interface Claim extends Measured, Annotations {
   envelope: Envelope;
   allViews: View[];
 }

@@ -11,6 +11,7 @@ import { leewayPx } from './view';
 /** A number fits a scale within this share of its length, plus these pixels. A photo's slant needs more. */
 const FITS_SHARE = { flat: 0.01, photo: 0.035 };
 const FITS_PX = 2;
+/** A size this many times longer than another fixes the scale well enough to show that the other was rounded. */
 const FAR_LONGER = 5;
 /** A clue weaker than this cannot propose a scale. */
 const LEAST_PROPOSER = 0.3;
@@ -19,7 +20,7 @@ const CHAIN_WEIGHT = 0.5;
 /** The part's other dimensions add this share of their weight, up to one dimension's worth. */
 const OTHERS_SHARE = 0.2;
 
-export interface Size {
+interface Size {
   /** In the drawing's unit. */
   value: number;
   /** Printed, the sum of printed sizes, or only scaled off the page. */
@@ -63,7 +64,7 @@ function sumOfChain({ shownIn, px }: Overall, matches: Match[]): number | undefi
   return undefined;
 }
 
-/** A drawing in whole numbers prints a washer 1.6 thick as 2. Only a far longer size can show that this has happened. */
+/** A drawing in whole numbers prints a washer 1.6 thick as 2. */
 function roundingPx({ number, span, px }: Clue, proposer: Clue): number {
   const isRounded =
     span?.isStrong && number.isSure && [number, proposer.number].every(({ digits }) => /^\d+$/.test(digits));

@@ -42,10 +42,11 @@ function loneShape(
       (along) => Math.abs(boxCentre(other.box)[along] - boxCentre(view.box)[along]) < sizeAlong(other, along) / 2,
     );
   const others = views.filter((other) => areApart(other, view) && isProjected(other) && !areSameSize(other, view));
-  const widest = sizes[1].clue?.number;
-  if (widest?.kind === 'acrossFlats') return 'hex';
+  const widest = sizes[1].clue;
+  if (widest?.number.kind === 'acrossFlats') return 'hex';
   if (others.some(({ end }) => end?.stockShape === 'hex')) return undefined;
-  if (widest && isRound(widest)) return 'round';
+  // Beside another square-cornered view, a diameter on a leader is more likely a hole in a plate.
+  if (widest && isRound(widest.number) && (widest.span || !others.some(isBoxy))) return 'round';
 
   const { axis } = overalls[1].shownIn[0];
   const isCentred = (span: Span): boolean =>

@@ -7,7 +7,7 @@ import type { TurnedPart } from './part';
 
 const CORNERS_PER_FLAT = 2 / Math.sqrt(3);
 
-export interface TurnedLook {
+interface TurnedLook {
   /** A hatched side view is a section. */
   fill: Fill;
   hasEndView: boolean;

@@ -10,7 +10,7 @@ export type Envelope = Pick<ComponentResult, 'stockShape' | 'size' | 'thickness'
 /** Picks a size between two bounds, in steps that suit the drawing's unit. */
 export type Sizer = (lowMm: number, highMm: number) => number;
 
-export interface Step {
+interface Step {
   /** The diameter, or across flats. */
   sizeMm: number;
   lengthMm: number;
