@@ -6,17 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FractionKeys } from '@/components/patterns/fraction-keys';
 import { Icon } from '@/components/ui/icon';
 import { useTools } from '@/hooks/use-tools';
-import { switchTo, useScreenName } from '@/lib/navigation';
 import type { Tool } from '@/lib/tools';
+import { useToolLink } from './use-tool-link';
 
 function Shortcut({ tool }: { tool: Tool }): ReactNode {
-  const current = useScreenName((name) => name === tool.id);
+  const [current, link] = useToolLink(tool);
   return (
     <Pressable
-      role="button"
-      aria-current={current}
-      accessibilityState={{ selected: current }}
-      onPress={() => switchTo(tool.id)}
+      {...link}
       className={cx(
         'min-h-13 flex-1 items-center justify-center gap-0.5 border-t-2 active:bg-pressed',
         current ? 'border-action' : 'border-transparent',

@@ -9,18 +9,15 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useTools } from '@/hooks/use-tools';
 import { APP_NAME } from '@/lib/brand';
-import { switchTo, useScreenName } from '@/lib/navigation';
 import { TOOL_GROUPS, type Tool } from '@/lib/tools';
 import { useUser } from '@/providers/session';
+import { useToolLink } from './use-tool-link';
 
 function MenuEntry({ tool }: { tool: Tool }): ReactNode {
-  const current = useScreenName((name) => name === tool.id);
+  const [current, link] = useToolLink(tool);
   return (
     <Pressable
-      role="button"
-      aria-current={current}
-      accessibilityState={{ selected: current }}
-      onPress={() => switchTo(tool.id)}
+      {...link}
       className={cx(
         'min-h-11 flex-row items-center gap-3 rounded-control px-3 active:bg-pressed',
         current && 'bg-chosen',
