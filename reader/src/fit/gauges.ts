@@ -5,7 +5,7 @@ import type { Axis, Extent } from '../scale/span';
 export type StandardShape = NonNullable<DrawingResult['fitted']>['shape'];
 
 /** An outline laid as the calculator lays its shapes, with its bounds from the origin to (width, height). */
-export interface Laid {
+interface Laid {
   ring: Ring;
   width: number;
   height: number;

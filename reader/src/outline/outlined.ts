@@ -1,7 +1,7 @@
 import type { Point } from '@billetwise/core';
 import { growBox, joinBoxes } from '../raster/box';
 import type { Component } from '../raster/components';
-import { Groups } from '../raster/groups';
+import type { Groups } from '../raster/groups';
 import { type Mask, type Raster, valueAt } from '../raster/raster';
 import { bestOf, sumOf } from '../raster/statistics';
 import { isMarked } from '../scale/span';
@@ -10,6 +10,7 @@ import type { PrintedNumber } from '../text/numbers';
 import { CORNERED, cutThrough, LOOSE, markLineEnds } from './annotation';
 import { detailCircleBorders } from './detail-circle';
 import { largestBodies, type Border, directionOf, type Faces } from './faces';
+import { metalFaces } from './metal-faces';
 
 /** What a pixel of border says for metal on one side and air on the other. A bend is the outline's own mark. */
 const EVIDENCE = {
@@ -24,7 +25,6 @@ const HEAVIER = 1.25;
 /** A shorter border is mostly junction, and shows no pen. */
 const SHORTEST_BORDER_PX = 14;
 const MOST_PENS = 3;
-const MOST_ROUNDS = 8;
 
 /** The weights that part one pen from the next, after 0, which keeps every line. */
 function penLimits(borders: Border[]): number[] {
@@ -68,37 +68,6 @@ function evidenceOf(borders: Border[], groups: Groups, marks: Raster): number[] 
       mark === CORNERED ? EVIDENCE.bent.firm : mark === LOOSE ? worth.loose : worth.firm;
     return sumOf(points, ({ x, y }) => worthAt(valueAt(marks, x, y)));
   });
-}
-
-/** Calls each face metal or air so that as much evidence as possible lies between the two: a greedy maximum cut. */
-function metalFaces(faces: Faces, groups: Groups, evidence: number[]): Set<number> {
-  const count = faces.components.length + 1;
-  const links = Array.from({ length: count }, () => new Map<number, number>());
-  faces.borders.forEach(({ between }, i) => {
-    const [a, b] = between.map((face) => groups.rootOf(face));
-    if (a === b) return;
-    const gain = (links[a].get(b) ?? 0) + evidence[i];
-    links[a].set(b, gain);
-    links[b].set(a, gain);
-  });
-
-  // Member 2n stands for "n is air" and 2n + 1 for "n is metal". Joined members are true together.
-  const truths = new Groups(2 * count);
-  const pairs = links.flatMap((others, a) => [...others].filter(([b]) => a < b).map(([b, gain]) => ({ a, b, gain })));
-  for (const { a, b, gain } of pairs.sort((p, q) => Math.abs(q.gain) - Math.abs(p.gain))) {
-    const differ = Number(gain > 0);
-    if (truths.rootOf(2 * a) === truths.rootOf(2 * b + 1 - differ)) continue;
-    truths.join(2 * a, 2 * b + differ);
-    truths.join(2 * a + 1, 2 * b + 1 - differ);
-  }
-  const isMetal = links.map((_, face) => truths.rootOf(2 * face + 1) === 0);
-  for (let round = 0; round < MOST_ROUNDS; round++) {
-    for (let face = 1; face < count; face++) {
-      if (sumOf([...links[face]], ([other, gain]) => (isMetal[other] === isMetal[face] ? gain : -gain)) > 0)
-        isMetal[face] = !isMetal[face];
-    }
-  }
-  return new Set([...links.keys()].filter((face) => isMetal[groups.rootOf(face)]));
 }
 
 /** The length of line, in the outline's own pen and within its bounds, that a body leaves out of its outline. */

@@ -1,8 +1,11 @@
 import { boundsOf, contoursArea } from '@billetwise/core';
+import { nearestLevel } from '../fit/levels';
 import { ratio } from '../raster/statistics';
-import { extentOf, isMarked, lengthOf } from '../scale/span';
+import { AXES, extentOf, isMarked, lengthOf } from '../scale/span';
 import type { Scale } from '../scale/vote';
-import type { Anchored, Appraisal } from './appraise';
+import type { PrintedNumber } from '../text/numbers';
+import type { Anchored } from './anchor';
+import type { Appraisal } from './appraise';
 import { misfit, type Settled, type SettledSize } from './settle';
 import type { Sized } from './size';
 
@@ -64,8 +67,30 @@ function whyNotToScale(
   return isDisputed ? 'The dimensions do not agree on one scale.' : undefined;
 }
 
+/** A wall given on a leader, as "t = 2", has no line to measure. Some wall must be drawn that thick. */
+function hasUndrawnWall(
+  { levels }: Appraisal,
+  { scale, agreed, offScale }: Settled,
+  numbers: PrintedNumber[],
+): boolean {
+  const isDrawn = ({ value }: PrintedNumber): boolean =>
+    AXES.some((axis) =>
+      levels.edges[axis].some(
+        (edge) => nearestLevel(levels.edges[axis], edge + value / scale[axis], MET_PX) !== undefined,
+      ),
+    );
+  const used = [...agreed, ...offScale].map(({ span }) => span.number);
+  return numbers.some((number) => number.kind === 'thickness' && !used.includes(number) && !isDrawn(number));
+}
+
 /** Why millimetres would not be safe to give, as a sentence for the user. */
-export function whyWithheld(best: Appraisal, settled: Settled, isFixed: boolean, isPhoto: boolean): string | undefined {
+export function whyWithheld(
+  best: Appraisal,
+  settled: Settled,
+  numbers: PrintedNumber[],
+  isFixed: boolean,
+  isPhoto: boolean,
+): string | undefined {
   if (best.overruns > 0) return 'A dimension runs past this outline, so part of the section may be missing.';
   if (best.strayShare > MOST_STRAY) return 'Other lines could not be told from the outline, so check its shape.';
   const sizes = [...settled.agreed, ...settled.offScale];
@@ -76,6 +101,7 @@ export function whyWithheld(best: Appraisal, settled: Settled, isFixed: boolean,
 
   if (isFixed && standAlone && settled.unexplained.length === 0) return undefined;
 
+  if (hasUndrawnWall(best, settled, numbers)) return 'The wall is not drawn as thick as its dimension says.';
   const mayBeSlanted = isPhoto && !isFixed && new Set(sizes.map(({ axis }) => axis)).size < 2;
   return (
     whyNotToScale(best, settled) ??

@@ -37,7 +37,7 @@ export function measureSection(
   const isFixed = isConsistent && isFixedByNumbers(sized, doubted);
   const scaleWithheld =
     (isConsistent
-      ? whyWithheld(best, settled, isFixed, page.isPhoto)
+      ? whyWithheld(best, settled, numbers, isFixed, page.isPhoto)
       : 'The dimensions that were read contradict each other.') ??
     (isKnown ? undefined : 'The drawing does not say whether its sizes are millimetres or inches.');
 

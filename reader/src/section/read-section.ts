@@ -7,7 +7,6 @@ import { bestOf } from '../raster/statistics';
 import { readDimensions } from '../scale/read-dimensions';
 import { appraise } from './appraise';
 import { measureSection } from './measure';
-import { hasChartAxis } from './refuse';
 
 /** The stages, in order: page, text and dimension lines, outlines, then the one outline that the dimensions choose. */
 export async function readSection(file: Buffer): Promise<Outcome<DrawingResult>> {
@@ -17,7 +16,6 @@ export async function readSection(file: Buffer): Promise<Outcome<DrawingResult>>
   const read = await readDimensions(page);
   if (!read) return rejected('No sizes were found.');
   const { numbers, linework, dimensioning } = read;
-  if (hasChartAxis(numbers)) return rejected('The image is a chart.');
 
   const candidates = findCandidates(linework, dimensioning, numbers);
   const appraisals = candidates.map((candidate) => appraise(candidate, dimensioning, numbers, page.isPhoto));

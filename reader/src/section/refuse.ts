@@ -1,10 +1,12 @@
+import { ringContains, ringsOf } from '@billetwise/core';
 import { boxCentre, joinBoxes, longSide } from '../raster/box';
 import { cluster } from '../raster/groups';
 import { ratio } from '../raster/statistics';
 import { AXES, isMarked, otherAxis } from '../scale/span';
 import type { PrintedNumber } from '../text/numbers';
 import type { Word } from '../text/word';
-import type { Anchored, Appraisal } from './appraise';
+import type { Anchored } from './anchor';
+import type { Appraisal } from './appraise';
 import { MOST_STRAY } from './guards';
 
 /** This many numbers in a row, evenly stepped in value and in place, are a chart's axis. */
@@ -17,7 +19,7 @@ const LEAST_OWN_SHARE = 1 / 3;
 /** With a scale it is still a key or a detail, when it is this small beside the spread of the numbers. */
 const LEAST_SIZE_SHARE = 0.15;
 
-export function hasChartAxis(numbers: PrintedNumber[]): boolean {
+function hasChartAxis(numbers: PrintedNumber[]): boolean {
   return AXES.some((axis) => {
     const place = ({ word }: PrintedNumber, along = axis): number => boxCentre(word.box)[along];
     const rows = cluster(
@@ -42,21 +44,30 @@ export function hasChartAxis(numbers: PrintedNumber[]): boolean {
 
 function isPlainlyADimension(span: Anchored): boolean {
   const { isSure, unit } = span.number;
-  return !!span.isCallout || (span.isStrong && isMarked(span)) || (isSure && unit !== undefined);
+  return span.isCallout || (span.isStrong && isMarked(span)) || (isSure && unit !== undefined);
 }
 
 /** What lies beyond the last side reached may be a pictorial view's depth, or the space inside a dimension. */
-function isBoundedByDimensions({ sidesReached, style, holdsNumber, standard }: Appraisal): boolean {
+function isBoundedByDimensions(
+  { sidesReached, style, contours, standard }: Appraisal,
+  numbers: PrintedNumber[],
+): boolean {
   const sides = sidesReached[0] + sidesReached[1];
   if (standard?.shape === 'round') return sides > 0;
   if (style === 'solid') return sides >= 2;
-  return sidesReached.includes(2) && !(style === 'outlined' && holdsNumber && sidesReached.includes(1));
+  const isOnMetal = ({ word }: PrintedNumber): boolean =>
+    ringsOf(contours).filter((ring) => ringContains(ring, boxCentre(word.box))).length === 1;
+  return sidesReached.includes(2) && !(style === 'outlined' && sidesReached.includes(1) && numbers.some(isOnMetal));
 }
 
 /** How sure we are of the shape, from 0 to 1. Each dimension that runs to the outline vouches for it. */
 export function shapeConfidence(best: Appraisal, isScaled: boolean, words: Word[], numbers: PrintedNumber[]): number {
-  const { own, overruns, strayShare } = best;
-  if (!isBoundedByDimensions(best)) return 0;
+  const { spans, own, overruns, strayShare } = best;
+  const foreign = spans.filter((span) => span.isStrong && span.ends === 'arrows' && span.anchors === 0);
+  // The zone numbers round a sheet's frame step like an axis too.
+  const isChart = hasChartAxis(numbers) && !own.some(({ ends }) => ends === 'arrows');
+  if (isChart || foreign.length > own.length || !isBoundedByDimensions(best, numbers)) return 0;
+
   const vouching = own.filter((span) => span.anchors === 2 && (isScaled || isPlainlyADimension(span)));
   const isWordy = words.filter(({ text }) => /[a-z]{3}/i.test(text)).length > MOST_WORDS_UNSCALED;
   const isSmall = longSide(best.box) < LEAST_SIZE_SHARE * longSide(joinBoxes(numbers.map(({ word }) => word.box)));

@@ -3,7 +3,8 @@ import { nearestLevel, SAME_LEVEL_PX } from '../fit/levels';
 import { bestOf, ratio } from '../raster/statistics';
 import { isMarked, lengthOf } from '../scale/span';
 import type { Scale } from '../scale/vote';
-import type { Anchored, Appraisal } from './appraise';
+import type { Anchored } from './anchor';
+import type { Appraisal } from './appraise';
 
 export type SettledSize = Size & { span: Anchored };
 
@@ -67,7 +68,7 @@ export function settleSizes({ votes: [vote], spans, levels }: Appraisal): Settle
   );
   // A radius is mostly a fillet's, and a circle that has its size needs no other.
   const isOpenCallout = (span: Anchored): boolean =>
-    !!span.isCallout &&
+    span.isCallout &&
     span.number.kind !== 'radius' &&
     !matches.some(
       (match) => match.span.number.kind !== 'length' && ratio(lengthOf(match.span), lengthOf(span)) < SAME_CIRCLE,
@@ -99,7 +100,7 @@ export function settleSizes({ votes: [vote], spans, levels }: Appraisal): Settle
       ...span.onOutline,
       value,
       span,
-      isFirm: span.isStrong || !!span.isCallout,
+      isFirm: span.isStrong || span.isCallout,
     })),
     offScale: dissenters
       .filter(isBelieved)

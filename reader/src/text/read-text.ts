@@ -28,6 +28,8 @@ const DETECTOR_SIDE_PX = { least: 384, usual: 960, most: 1120 };
 const BOX_MARGIN = 0.16;
 /** A second reading of the same characters replaces the first when it is this much more confident. */
 const SURER = 0.1;
+/** A word with this much of it inside a longer one is a piece of that one. */
+const MOSTLY = 0.8;
 
 async function readAlong({ grey }: Page, box: Box, angleDeg: number): Promise<Word> {
   const strip = stripOf(box, angleDeg);
@@ -82,7 +84,7 @@ async function readBox(page: Page, box: Box): Promise<Word | undefined> {
 export async function readText(page: Page): Promise<Word[]> {
   let words: Word[] = [];
   for (const word of await readFreeText(page)) {
-    if (!words.some((other) => !other.isWhole && shareInside(word.box, other.box) > 0.8))
+    if (!words.some((other) => !other.isWhole && shareInside(word.box, other.box) > MOSTLY))
       words.push(await completed(page, word));
   }
   const textPx = usualHeight(words);
@@ -109,5 +111,8 @@ export async function readText(page: Page): Promise<Word[]> {
     else if (meritOf(word) <= meritOf(main) + SURER) main.rival = word.text;
     else Object.assign(main, { text: word.text, confidence: word.confidence, rival: main.text });
   }
-  return words;
+  return words.filter(
+    (word) =>
+      !words.some((other) => charactersIn(other) > charactersIn(word) && shareInside(word.box, other.box) > MOSTLY),
+  );
 }

@@ -3,7 +3,7 @@ import { bestOf, ratio } from '../raster/statistics';
 import type { PrintedNumber, PrintedUnit } from './numbers';
 import type { Word } from './word';
 
-export interface DrawingUnit {
+interface DrawingUnit {
   unit: Unit;
   mmPerUnit: number;
   /** False when the numbers could as well be inches as millimetres. */
