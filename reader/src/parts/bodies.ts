@@ -5,7 +5,7 @@ import type { Groups } from '../raster/groups';
 import { sumOf } from '../raster/statistics';
 import { type Extent, extentOf } from '../scale/span';
 import type { Annotations } from './annotations';
-import { overhangs } from './view';
+import { areAlike, overhangs } from './view';
 
 /** Lines are taken away from the lightest up, a little heavier each time: from a grey hairline to a bold outline. */
 const WEIGHTS_PX = Array.from({ length: 32 }, (_, step) => 0.2 * 1.12 ** step);
@@ -64,8 +64,11 @@ export function findBodies(faces: Faces, air: Groups, annotations: Annotations):
 }
 
 /** The body without the faces that leave a band, if it then fills the band and keeps this share of its area. */
-export function trimmedTo(band: Extent, { faces, members }: Body, leastKept: number): Body[] {
+export function trimmedTo(band: Extent, { faces, members, box: bounds }: Body, leastKept: number): Body[] {
   const passes = ({ box }: Pick<Body, 'box'>): number[] => overhangs(band, extentOf(box, band.axis));
+  const [before, after] = passes({ box: bounds });
+  // What stands out equally on both sides is a collar.
+  if (before > HALF_STROKE_PX && areAlike(before, after)) return [];
   const kept = members.filter((face) => Math.max(...passes(face)) <= HALF_STROKE_PX / 4);
   if (sumOf(kept, ({ area }) => area) < leastKept * sumOf(members, ({ area }) => area)) return [];
   return [toBody(faces, kept)].filter((body) => Math.min(...passes(body)) >= -HALF_STROKE_PX);

@@ -22,6 +22,8 @@ interface Claim extends Measured, Annotations {
   allViews: View[];
 }
 
+const widestOf = ({ stockShape, size }: Envelope): number => (stockShape === 'hex' ? CORNERS_PER_FLAT * size : size);
+
 const gapBetween = (view: View, span: Stretch): number => boxGap(view.box, boxAround(endPoints(span)));
 
 /** A dimension that starts on a view and ends off it means that some of the part was lost in tracing. */
@@ -51,9 +53,18 @@ function isInsideView({ views, allViews, dimensionLines, textPx }: Claim): boole
   );
 }
 
+/** A wider dimension at the same scale, away from a lone view, is on another view of the part that was not traced. */
+function hasLostView({ kind, views: [view], envelope, matches }: Claim): boolean {
+  return (
+    kind === 'lone' &&
+    matches.some(({ span, value }) => span.isStrong && value > OVERSIZE * widestOf(envelope) && !isWithin(view, span))
+  );
+}
+
 /** A clearly printed size that the envelope cannot hold means that the views are a detail, or are broken short. */
-function isOutgrown({ envelope: { stockShape, size, length }, views, sizes, numbers, strong }: Claim): boolean {
-  const widest = stockShape === 'hex' ? CORNERS_PER_FLAT * size : size;
+function isOutgrown({ envelope, views, sizes, numbers, strong }: Claim): boolean {
+  const { stockShape, length } = envelope;
+  const widest = widestOf(envelope);
   const isTurned = stockShape === 'round' || stockShape === 'hex';
   const isFullyDimensioned = sizes.every(({ clue }) => clue);
   return numbers.some((number) => {
@@ -103,6 +114,7 @@ function isOutvoted({ views, sizes, strong, matches, witnesses, textPx }: Claim)
 export const OBJECTIONS: ((claim: Claim) => boolean)[] = [
   runsPast,
   isInsideView,
+  hasLostView,
   isOutgrown,
   isContradicted,
   missesScale,

@@ -1,7 +1,9 @@
 import type { Page } from '../page/page';
-import { growBox } from '../raster/box';
+import { boxHeight, boxWidth, growBox } from '../raster/box';
 import { findRuns } from '../raster/components';
 import { crop, type Grey, levelAtShare, type Mask, transpose, WHITE } from '../raster/raster';
+import { ratio } from '../raster/statistics';
+import { detectText } from '../text/detect';
 import type { Word } from '../text/word';
 import type { Annotations } from './annotations';
 
@@ -15,6 +17,10 @@ const MOST_INK_NEARBY = 0.25;
 /** A stamp on a part or a coin may read as a word or two. This many legible ones make the image a document. */
 const WORDS_IN_DOCUMENT = 5;
 const LEGIBLE = 0.9;
+/** The threads or flutes of a part give fewer and shorter lines than a paragraph does. */
+const WRITING = { lines: 5, slimness: 4 };
+/** Enough to find the lines of a whole page, though not to read them. */
+const DETECTOR_SIDE_PX = 736;
 
 function hasLevelLine(grey: Grey, ink: Mask): boolean {
   const { length, near, far } = LINE_PX;
@@ -41,4 +47,10 @@ export function isDocument({ strong, words, linework }: Annotations): boolean {
     levelAtShare(crop(linework.grey, growBox(box, Math.round(heightPx)), WHITE), MOST_INK_NEARBY) >= PAPER_LEVEL;
   const legible = words.filter(({ text, confidence }) => text.length > 1 && confidence >= LEGIBLE);
   return legible.length >= WORDS_IN_DOCUMENT || strong.some(({ number }) => number.isSure && isOnPaper(number.word));
+}
+
+/** Lines of writing in any script. From afar a paragraph is a grey rectangle with sharp edges, as a part is. */
+export async function isWriting(grey: Grey): Promise<boolean> {
+  const boxes = await detectText(grey, DETECTOR_SIDE_PX);
+  return boxes.filter((box) => ratio(boxWidth(box), boxHeight(box)) >= WRITING.slimness).length >= WRITING.lines;
 }

@@ -1,4 +1,5 @@
 import { pointOnCircle } from '@billetwise/core';
+import { asPhoto } from '../kit/degrade';
 import { Random } from '../kit/random';
 import { Sheet } from '../kit/sheet';
 import { randomStyle } from '../kit/style';
@@ -51,7 +52,15 @@ async function letterOnDesk(random: Random): Promise<Buffer> {
   );
 }
 
-const SCENES = { landscape, pet, 'page of text': pageOfText, 'letter on a desk': letterOnDesk };
+/** Small, dense and out of focus, so that it runs together into one block. */
+async function paragraph(random: Random): Promise<Buffer> {
+  const sheet = new Sheet({ ...randomStyle(random), dimensionInk: '#111', textPx: 20 });
+  const line = LETTER.slice(0, 2).join(' ');
+  for (let row = 0; row < 14; row++) sheet.text(line, { x: 0, y: 32 * row });
+  return asPhoto(await sheet.render(700, 400), random);
+}
+
+const SCENES = { landscape, pet, paragraph, 'page of text': pageOfText, 'letter on a desk': letterOnDesk };
 
 export const NOT_PARTS = Object.keys(SCENES) as (keyof typeof SCENES)[];
 
