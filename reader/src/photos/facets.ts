@@ -16,10 +16,12 @@ const NARROWEST_FACE = 4;
 const RIDGE_CONTRAST = 5;
 /** Grey levels by which any face wanders. */
 const NOISE = 1;
+/** In samples: the most that one line of a paragraph takes. */
+const STRIPE = 3;
 /** A plain bar or a block keeps its width for at least this share of its length. */
 const PLAIN_LENGTH = 0.8;
 /** As shares of the tone: the least that it bows across a cylinder, and the most that it wanders over a flat face. */
-const LEAST_BOW = 0.08;
+const LEAST_BOW = 0.06;
 const MOST_MOTTLING = 0.12;
 /** A square head shows one face, which wanders by under this share of its tone. Even matt round bar wanders more. */
 const EVEN_FACE = 0.035;
@@ -73,7 +75,13 @@ function bowOf(tones: number[]): number {
   );
 }
 
-/** Tells the stock from the light across the widest stretch. Undefined for a rectangle with a picture on it. */
+/** Evens out lines of print, and leaves the broad light and shade of a cylinder. */
+function withoutStripes(tones: number[]): number[] {
+  const windows = tones.map((_, i) => tones.slice(Math.max(0, i - STRIPE), i + STRIPE + 1));
+  return windows.map((window) => sumOf(window, (tone) => tone) / window.length);
+}
+
+/** Tells the stock from the light across the widest stretch. Undefined for a rectangle with print or a picture on it. */
 export function findStock({ fine, coarse }: Photo, profile: Profile): Stock | undefined {
   const { widths, sides, toPhoto } = profile;
   const greatest = quantile(widths, WITHOUT_BURRS);
@@ -89,8 +97,10 @@ export function findStock({ fine, coarse }: Photo, profile: Profile): Stock | un
   const tones = lengthwise(fine).map(median);
   const mottling = wandering(lengthwise(coarse));
   const isPlain = widths.filter((width) => width >= PLAIN_LENGTH * greatest).length >= PLAIN_LENGTH * widths.length;
-  if (isPlain && bowOf(tones) < Math.max(mottling, LEAST_BOW * median(tones))) {
-    return mottling <= MOST_MOTTLING * median(tones) ? { stockShape: 'flat', sizePx, profile } : undefined;
+  const leastBow = LEAST_BOW * median(tones);
+  if (isPlain && bowOf(withoutStripes(tones)) < Math.max(mottling, leastBow)) {
+    const isEven = mottling <= MOST_MOTTLING * median(tones) && bowOf(tones) < leastBow;
+    return isEven ? { stockShape: 'flat', sizePx, profile } : undefined;
   }
   const roll = hexRoll(tones);
   if (roll !== undefined) return { stockShape: 'hex', sizePx: (sizePx * FLATS_PER_CORNER) / Math.cos(roll), profile };
