@@ -1,7 +1,7 @@
 import { checkNotes, VERDICT_WORDS, type Alloy, type GradeCheck, type GradeVerdict } from '@billetwise/core';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { alloyCaption, alloyKey } from '@/components/grades/alloy-row';
+import { alloyCaption } from '@/components/grades/alloy-row';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
@@ -61,9 +61,10 @@ export function CheckList({ title, checks, whenEmpty, onOpen }: Props): ReactNod
   return (
     <Panel flush title={title} action={<Text variant="mono">{checks.length}</Text>}>
       <View role="list" aria-label={title}>
-        {checks.slice(0, shown).map((check) => (
+        {/* Keyed by place, as rewording a row costs far less than building one when the order changes. */}
+        {checks.slice(0, shown).map((check, place) => (
           <CheckRow
-            key={alloyKey(check.alloy)}
+            key={place}
             alloy={check.alloy}
             verdict={check.verdict}
             onOpen={onOpen}

@@ -1,14 +1,7 @@
-import {
-  finderResults,
-  searchByAlloy,
-  withTarget,
-  type Alloy,
-  type FinderInputs,
-  type GradeCheck,
-} from '@billetwise/core';
+import { finderResults, searchByAlloy, withTarget, type Alloy, type GradeCheck } from '@billetwise/core';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Columns } from '@/components/patterns/columns';
 import { SearchBox } from '@/components/patterns/search-box';
 import { Sheet } from '@/components/patterns/sheet';
@@ -50,8 +43,10 @@ function CheckSheet({ check, onClose }: { check: GradeCheck; onClose: () => void
   );
 }
 
-const Results = memo(function Results({ inputs }: { inputs: FinderInputs }): ReactNode {
-  const { alloys } = useFinder();
+/** Drawn in the same frame as the verdict, so that the two never disagree. */
+export function FinderResults(): ReactNode {
+  const { alloys, sheet } = useFinder();
+  const inputs = useWatch(sheet, (state) => state.inputs);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<Alloy>();
   const { matches, target } = finderResults(inputs, alloys);
@@ -87,10 +82,4 @@ const Results = memo(function Results({ inputs }: { inputs: FinderInputs }): Rea
       {detail && <CheckSheet check={detail} onClose={() => setOpened(undefined)} />}
     </>
   );
-});
-
-/** The lists follow a keystroke once the field and the verdict are drawn. */
-export function FinderResults(): ReactNode {
-  const inputs = useWatch(useFinder().sheet, (state) => state.inputs);
-  return <Results inputs={useDeferredValue(inputs)} />;
 }
