@@ -60,8 +60,6 @@ export const componentResultSchema = anyResult.extend({
   size: positive,
   thickness: positive.optional(),
   length: positive,
-  /** The diameter of a bore that runs right through. */
-  bore: positive.optional(),
   /** What was measured, in image pixels (y down). Its length runs at `angleDeg`, clockwise from the x axis. */
   box: z.object({ centre: point, lengthPx: positive, sizePx: positive, angleDeg: z.number() }),
 });

@@ -1,7 +1,6 @@
 export type { CalculatorOutcome } from './evaluate';
 export {
   CALCULATOR_LABELS,
-  calculatorInputsFromContours,
   calculatorInputsFromSection,
   calculatorInputsSchema,
   MOST_CAVITIES,

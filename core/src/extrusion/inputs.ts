@@ -1,13 +1,6 @@
 import type * as z from 'zod';
-import type { Contours } from '../geometry';
 import type { Unit } from '../numbers';
-import {
-  blankSectionEntries,
-  sectionEntriesOf,
-  sectionEntriesSchema,
-  setContours,
-  type SectionEntries,
-} from '../sections';
+import { blankSectionEntries, sectionEntriesOf, sectionEntriesSchema, type SectionEntries } from '../sections';
 import { chooseMaterial, GENERIC_BRASS, materialChoiceSchema, type MaterialChoice } from '../tools';
 
 export const MOST_CAVITIES = 12;
@@ -30,11 +23,6 @@ export type CalculatorInputs = z.infer<typeof calculatorInputsSchema>;
 export function blankCalculatorInputs(unit: Unit): CalculatorInputs {
   const rawEntries = { cavities: '1', discard: '0' };
   return chooseMaterial({ ...blankSectionEntries(unit), rawEntries, material: GENERIC_BRASS }, GENERIC_BRASS);
-}
-
-/** A new calculation on a custom shape, from contours in mm. */
-export function calculatorInputsFromContours(contours: Contours, unit: Unit): CalculatorInputs {
-  return setContours(blankCalculatorInputs(unit), contours);
 }
 
 /** A new calculation on the section of another tool's inputs, with their material and density where they have them. */

@@ -3,7 +3,8 @@ import { calculatorWith, valuesOf } from '../../test/calculate';
 import { rectangleRing } from '../geometry';
 import { switchUnit } from '../numbers';
 import { chooseMaterial, reopenInputs, toSavedForm } from '../tools';
-import { calculatorInputsFromContours, calculatorInputsFromSection } from './inputs';
+import { setContours } from '../sections';
+import { calculatorInputsFromSection } from './inputs';
 import { calculatorModel as model } from './model';
 
 const CW614N = { ref: { kind: 'grade', id: 'en-cw614n' }, name: 'CW614N', density: 8.47, family: 'brass' };
@@ -72,7 +73,10 @@ test('the summary names the section and its material, once there is a weight', (
 });
 
 test('a calculation starts from contours', () => {
-  const inputs = calculatorInputsFromContours({ outline: rectangleRing(20, 10), holes: [rectangleRing(4, 5)] }, 'inch');
+  const inputs = setContours(calculatorModel.blank('inch'), {
+    outline: rectangleRing(20, 10),
+    holes: [rectangleRing(4, 5)],
+  });
   expect(valuesFor(inputs).areaMm2).toBe(180);
 });
 

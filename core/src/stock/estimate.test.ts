@@ -19,7 +19,6 @@ const drawing: ComponentResult = {
   stockShape: 'hex',
   size: 16.2,
   length: 30,
-  bore: 6,
   box,
   confidence: 0.9,
   image: { widthPx: 1000, heightPx: 800 },
@@ -31,7 +30,6 @@ const photo: ComponentResult = {
   stockShape: 'round',
   size: 200,
   length: 600,
-  bore: undefined,
 };
 const batch = setEntry(componentModel.blank('mm'), 'quantity', '500');
 

@@ -29,20 +29,19 @@ export function partEnvelopeMm(inputs: ComponentInputs): Envelope | undefined {
   const unit = inputs.typedBefore?.knownSize ? otherUnit(inputs.unit) : inputs.unit;
   const scaled = (px: number): number =>
     toMm(Number(fromMm((px * typed.value) / envelope[known], unit).toPrecision(3)), unit);
-  const { size, length, thickness, bore } = envelope;
+  const { size, length, thickness } = envelope;
   const estimate = {
     size: scaled(size),
     length: scaled(length),
     thickness: thickness && scaled(thickness),
-    bore: bore && scaled(bore),
   };
   return { ...estimate, [known]: typed.value };
 }
 
-/** "16.8 mm by 30 mm long, with a bore of 6 mm". */
-export function envelopeText({ size, thickness, length, bore }: Envelope, unit: Unit): string {
+/** "16.8 mm by 30 mm long". */
+export function envelopeText({ size, thickness, length }: Envelope, unit: Unit): string {
   const across = formatSize(size, unit) + (thickness ? ` by ${formatSize(thickness, unit)}` : '');
-  return `${across} by ${formatSize(length, unit)} long${bore ? `, with a bore of ${formatSize(bore, unit)}` : ''}`;
+  return `${across} by ${formatSize(length, unit)} long`;
 }
 
 function fillStockSize(inputs: ComponentInputs): ComponentInputs {
@@ -81,9 +80,9 @@ export function componentFromResult(
   photoId: string,
   result: ComponentResult,
 ): ComponentInputs {
-  const { stockShape: shape, size, length, thickness, bore, box, printedUnit = before.unit } = result;
+  const { stockShape: shape, size, length, thickness, box, printedUnit = before.unit } = result;
   const known = result.unit === 'px' ? 'length' : undefined;
-  const measured: Measured = { by: 'reader', box, envelope: { size, length, thickness, bore }, known };
+  const measured: Measured = { by: 'reader', box, envelope: { size, length, thickness }, known };
   const blank = switchUnit(componentToType(before, photoId), printedUnit, COMPONENT_SIZE_FIELDS);
   return estimate({ ...blank, shape, measured });
 }

@@ -35,7 +35,6 @@ const envelopeSchema = z.object({
   size: positive,
   length: positive,
   thickness: positive.optional(),
-  bore: positive.optional(),
 });
 export type Envelope = z.infer<typeof envelopeSchema>;
 

@@ -23,15 +23,11 @@ interface ComponentOutcome extends Outcome, Batch {
 
 function stockWarnings({ shape, unit }: ComponentInputs, { section }: Batch, part?: Envelope): string[] {
   if (!section || !part) return [];
-  const warnings = SHAPES[shape].fields.flatMap(({ name }, i) => {
+  return SHAPES[shape].fields.flatMap(({ name }, i) => {
     const partMm = [part.size, part.thickness][i];
     const tooSmall = partMm && isBelow(section.dims[name] + PRINTED_SLACK_MM, partMm);
     return tooSmall ? [`The stock is smaller than the part, which measures ${formatSize(partMm, unit)}.`] : [];
   });
-  if (part.bore && section.bore && isBelow(part.bore + PRINTED_SLACK_MM, section.bore.innerMm)) {
-    warnings.push(`The stock's bore is larger than the part's, which measures ${formatSize(part.bore, unit)}.`);
-  }
-  return warnings;
 }
 
 function evaluate(inputs: ComponentInputs): ComponentOutcome {

@@ -1,4 +1,4 @@
-import { drawDieFace, drawSection, type SectionDrawing, type SectionPicture } from '@billetwise/core';
+import { drawDieFace, drawSection, formatCounted, type SectionDrawing, type SectionPicture } from '@billetwise/core';
 import { markup, type Markup } from './markup';
 
 const FRAME = { width: 320, height: 220 };
@@ -20,9 +20,8 @@ function figure({ width, height, parts, marks }: SectionDrawing, caption: string
 
 export function cardDrawings(picture: SectionPicture): Markup {
   const { die, contours, name } = picture;
-  const cavities = die?.cavities.length === 1 ? '1 cavity' : `${die?.cavities.length} cavities`;
   return markup`<div class="drawings">
     ${figure(drawSection(picture, FRAME), name)}
-    ${die && figure(drawDieFace(contours, die, FRAME), `Die face, ${cavities}`)}
+    ${die && figure(drawDieFace(contours, die, FRAME), `Die face, ${formatCounted(die.cavities.length, 'cavity', 'cavities')}`)}
   </div>`;
 }

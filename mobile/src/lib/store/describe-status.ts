@@ -1,3 +1,4 @@
+import { formatCounted } from '@billetwise/core';
 import type { SyncStatus } from './record-store';
 
 export interface SyncReport {
@@ -8,18 +9,19 @@ export interface SyncReport {
   count: number;
 }
 
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** The sync state in words, the most pressing thing first. */
 export function describeStatus({ unsent, refused, unreadable, trouble, fetched }: SyncStatus): SyncReport {
   if (refused.length > 0) {
     const text = 'What the server refused stays on this phone until you retry or discard it.';
-    return { state: 'attention', title: `${countOf(refused.length, 'change')} refused`, text, count: refused.length };
+    return {
+      state: 'attention',
+      title: `${formatCounted(refused.length, 'change')} refused`,
+      text,
+      count: refused.length,
+    };
   }
   if (unreadable.length > 0) {
-    const title = `${countOf(unreadable.length, 'item')} could not be read`;
+    const title = `${formatCounted(unreadable.length, 'item')} could not be read`;
     return { state: 'attention', title, text: 'The rest of your work is not affected.', count: unreadable.length };
   }
   if (trouble?.kind === 'no-room')
@@ -30,7 +32,7 @@ export function describeStatus({ unsent, refused, unreadable, trouble, fetched }
       : 'Saved on this phone, and on its way to your account.';
     return {
       state: trouble ? 'offline' : 'pending',
-      title: `${countOf(unsent, 'change')} pending`,
+      title: `${formatCounted(unsent, 'change')} pending`,
       text,
       count: unsent,
     };

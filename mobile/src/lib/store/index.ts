@@ -1,7 +1,7 @@
 import type { CalculationFields, MaterialFields } from '@billetwise/core';
 import type { SavedStamp } from './list-view';
 
-export { countOf, describeStatus, type SyncReport } from './describe-status';
+export { describeStatus, type SyncReport } from './describe-status';
 export { httpRemote } from './http-remote';
 export type { ListStore } from './list-store';
 export type { Opened, SaveResult } from './opened';
