@@ -12,6 +12,8 @@ import { faceAt, type Faces } from './faces';
 const CUTS = [0.3, 0.42, 0.58, 0.7];
 /** A line ends in the open when this much of it has one face on both sides. */
 const LEAST_LOOSE_PX = 5;
+/** An edge that runs on as an extension line is surely outline for this far from its corner. */
+const CORNER_REACH_PX = 40;
 /** The sheet's frame takes in at least this much of the page. */
 const LEAST_FRAME_SHARE = 0.2;
 
@@ -63,13 +65,18 @@ export function markLineEnds(faces: Faces, groups: Groups, lines: Dimensioning['
       const sides = (along: number): number[] =>
         [1, -1].map((side) => groups.rootOf(faceAt(faces, at(along, side * (thicknessPx / 2 + 2)))));
       const isCorner = (within: number, beyond: number): boolean =>
-        new Set(sides(beyond)).size === 1 && sides(within).includes(sides(beyond)[0]);
+        new Set(sides(beyond)).size === 1 && sides(within).filter((side) => side === sides(beyond)[0]).length === 1;
       let loosePx = 0;
       for (let along = from + thicknessPx; along < to - thicknessPx && loosePx < LEAST_LOOSE_PX; along++)
         loosePx += Number(new Set(sides(along)).size === 1);
-      const isCornered = isCorner(from + 2 * thicknessPx, from - 2) || isCorner(to - 2 * thicknessPx, to + 2);
-      const mark = loosePx >= LEAST_LOOSE_PX ? LOOSE : isCornered ? CORNERED : 0;
-      for (let along = from; mark && along < to; along++) {
+      const corners = [
+        isCorner(from + 2 * thicknessPx, from - 2) ? [from] : [],
+        isCorner(to - 2 * thicknessPx, to + 2) ? [to] : [],
+      ].flat();
+      const isLoose = loosePx >= LEAST_LOOSE_PX;
+      for (let along = from; (isLoose || corners.length > 0) && along < to; along++) {
+        const mark =
+          isLoose && corners.every((corner) => Math.abs(along - corner) > CORNER_REACH_PX) ? LOOSE : CORNERED;
         for (let aside = -2; aside <= 2; aside++) {
           const { x, y } = at(along, aside);
           marks.data[Math.floor(y) * marks.width + Math.floor(x)] = mark;

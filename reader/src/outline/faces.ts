@@ -33,8 +33,8 @@ const STRAIGHT_SHARE = 0.003;
 const GROWTH_PX = 24;
 /** Faces that share less border than this many stroke widths only touch, as a hollow arrowhead does at its tip. */
 const LEAST_JOINT = 2;
-/** No arrowhead is drawn with a pen this much wider than the dimension lines. */
-const OUTLINE_PEN = 1.7;
+/** Only an outline is drawn with a pen this much wider than the dimension lines. */
+export const OUTLINE_PEN = 1.7;
 
 /** From 0 up to 180, or undefined where the points are not in line. */
 export function directionOf(points: Point[]): number | undefined {

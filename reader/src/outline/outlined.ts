@@ -4,12 +4,12 @@ import type { Component } from '../raster/components';
 import type { Groups } from '../raster/groups';
 import { type Mask, type Raster, valueAt } from '../raster/raster';
 import { bestOf, sumOf } from '../raster/statistics';
-import { isMarked } from '../scale/span';
+import { hasArrows, isMarked } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
 import type { PrintedNumber } from '../text/numbers';
 import { CORNERED, cutThrough, LOOSE, markLineEnds } from './annotation';
 import { detailCircleBorders } from './detail-circle';
-import { largestBodies, type Border, directionOf, type Faces } from './faces';
+import { largestBodies, type Border, directionOf, type Faces, OUTLINE_PEN } from './faces';
 import { metalFaces } from './metal-faces';
 
 /** What a pixel of border says for metal on one side and air on the other. A bend is the outline's own mark. */
@@ -25,6 +25,8 @@ const HEAVIER = 1.25;
 /** A shorter border is mostly junction, and shows no pen. */
 const SHORTEST_BORDER_PX = 14;
 const MOST_PENS = 3;
+/** Outline in a lighter pen counts as this much stray line. It may only be faded. */
+const LIGHTER_EDGE = 0.15;
 
 /** The weights that part one pen from the next, after 0, which keeps every line. */
 function penLimits(borders: Border[]): number[] {
@@ -71,7 +73,7 @@ function evidenceOf(borders: Border[], groups: Groups, marks: Raster): number[] 
 }
 
 /** The length of line, in the outline's own pen and within its bounds, that a body leaves out of its outline. */
-function strayLength(body: Component[], borders: Border[], marks: Raster): number {
+function strayLength(body: Component[], borders: Border[], marks: Raster, thinPx: number): number {
   const inside = new Set(body.map(({ label }) => label));
   const isEdge = ({ between: [a, b] }: Border): boolean => inside.has(a) !== inside.has(b);
   const pen = bestOf(borders.filter(isEdge), ({ points }) => points.length)?.weightPx ?? 0;
@@ -80,11 +82,16 @@ function strayLength(body: Component[], borders: Border[], marks: Raster): numbe
   const isTelling = ({ angleDeg, between }: Border): boolean =>
     angleDeg === undefined || (worthOf(angleDeg) === EVIDENCE.level && !inside.has(between[0]));
   const strays = borders.filter((border) => !isEdge(border) && isTelling(border) && border.weightPx > pen / HEAVIER);
-  return sumOf(
-    strays,
-    ({ points }) =>
-      points.filter(({ x, y }) => x > left && x < right && y > top && y < bottom && valueAt(marks, x, y) !== LOOSE)
-        .length,
+  const isWithin = ({ x, y }: Point): boolean => x > left && x < right && y > top && y < bottom;
+  const isFirm = ({ x, y }: Point): boolean => valueAt(marks, x, y) !== LOOSE;
+  const lighter = borders.filter((border) => isEdge(border) && border.weightPx < pen / HEAVIER);
+  return (
+    LIGHTER_EDGE * sumOf(lighter, ({ points }) => points.length) +
+    sumOf(
+      strays,
+      ({ points, widthPx }) =>
+        points.filter((point) => isWithin(point) && (widthPx > OUTLINE_PEN * thinPx || isFirm(point))).length,
+    )
   );
 }
 
@@ -100,11 +107,13 @@ export function outlinedBodies(
   const details = new Set(detailCircleBorders(faces.borders, ink));
   const drawn = faces.borders.filter((border) => !details.has(border));
   // A bare bracket may be an edge with its length written beside it, and a barb may pass for an arrowhead.
-  const cuttings = [[...strong, ...dimensionLines], strong, strong.filter(isMarked)].map((cut) => {
-    const groups = cutThrough(faces, cut, numbers);
-    const marks = markLineEnds(faces, groups, lines);
-    return { groups, marks, evidence: evidenceOf(faces.borders, groups, marks) };
-  });
+  const cuttings = [[...strong, ...dimensionLines], strong, strong.filter(isMarked), strong.filter(hasArrows)].map(
+    (cut) => {
+      const groups = cutThrough(faces, cut, numbers);
+      const marks = markLineEnds(faces, groups, lines);
+      return { groups, marks, evidence: evidenceOf(faces.borders, groups, marks) };
+    },
+  );
   const bodies = penLimits(faces.borders)
     .sort((a, b) => b - a)
     .flatMap((limit) =>
@@ -116,5 +125,8 @@ export function outlinedBodies(
       }),
     );
   const distinct = new Map(bodies.map((body) => [body.map(({ label }) => label).join(), body]));
-  return [...distinct.values()].map((body) => ({ body, strayPx: strayLength(body, drawn, cuttings[0].marks) }));
+  return [...distinct.values()].map((body) => ({
+    body,
+    strayPx: strayLength(body, drawn, cuttings[0].marks, dimensioning.thinPx),
+  }));
 }

@@ -49,7 +49,12 @@ export function weigh(stretch: LinedStretch, number: PrintedNumber): number {
     if (!isOnTail || distance > LEADER || (ends === 'plain' && stretch.passes > 0)) return 0;
     // A number goes outside when there is no room for it inside.
     const isCramped = ends === 'outer-arrows' || lengthOf(stretch) < box.right - box.left + 2 * reach;
-    return END_WEIGHTS[ends] * nearness * (isCramped ? 0.8 : 0.5) * (1 - (0.2 * distance) / LEADER);
+    return (
+      END_WEIGHTS[ends] *
+      nearness *
+      (isCramped ? 0.8 : ends === 'arrows' ? 0.62 : 0.5) *
+      (1 - (0.2 * distance) / LEADER)
+    );
   }
   const isCentred = Math.abs(centre - (from + to) / 2) <= CENTRED * lengthOf(stretch);
   if (ends !== 'plain') return END_WEIGHTS[ends] * nearness * (isCentred ? 1 : isBroken ? 0.4 : 0.8);

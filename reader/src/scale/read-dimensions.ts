@@ -44,7 +44,7 @@ export async function readDimensions(page: Page): Promise<Dimensioned | undefine
   const { unclaimed, textPx } = first.dimensioning;
   const found: Word[] = [];
   const isKnown = ({ box }: Word): boolean =>
-    [...found, ...first.numbers.map(({ word }) => word)].some((word) => shareInside(word.box, box) > 0.3);
+    [...found, ...first.numbers.map(({ word }) => word)].some((word) => shareInside(word.box, box) > 0);
   for (const line of unclaimed.slice(0, MOST_SECOND_LOOKS)) {
     for (const { angleDeg, aside } of PLACES[line.axis]) {
       const word = await readAround(

@@ -38,6 +38,8 @@ export const middleOf = ({ from, to }: Pick<Extent, 'from' | 'to'>): number => (
 
 export const otherAxis = (axis: Axis): Axis => (axis === 'x' ? 'y' : 'x');
 
+export const hasArrows = ({ ends }: Stretch): boolean => ends === 'arrows' || ends === 'outer-arrows';
+
 export const isMarked = ({ ends }: Stretch): boolean => ends !== 'plain' && ends !== 'gap';
 
 export function perAxis<T>(value: (axis: Axis) => T): Record<Axis, T> {

@@ -1,4 +1,4 @@
-import { boxArea, boxGap } from '../raster/box';
+import { type Box, boxArea, boxGap } from '../raster/box';
 import { fillHoles } from '../raster/components';
 import { type Mask, transpose } from '../raster/raster';
 import { bestOf, median } from '../raster/statistics';
@@ -6,7 +6,7 @@ import type { PrintedNumber } from '../text/numbers';
 import { findLines, type Line } from './lines';
 import { BEYOND, boxAlong, END_WEIGHTS, gapAround, LEADER, shoulderTips, weigh } from './placement';
 import { AXES, type Axis, isMarked, lengthOf, otherAxis, type Span, type Stretch } from './span';
-import { findStretches } from './stretches';
+import { findStretches, withoutBorrowedTicks } from './stretches';
 
 export interface Dimensioning {
   spans: Span[];
@@ -39,14 +39,9 @@ export function findSpans(ink: Mask, numbers: PrintedNumber[]): Dimensioning {
   const views = { x: filled, y: transpose(filled) };
   const lines = { x: findLines(views.x), y: findLines(views.y) };
   const stuck = numbers.filter(({ word }) => !word.isWhole);
-  const stretches = AXES.flatMap((axis) =>
-    findStretches(
-      axis,
-      views[axis],
-      lines[axis],
-      textPx,
-      stuck.map((number) => boxAlong(axis, number)),
-    ),
+  const stuckAlong = (axis: Axis): Box[] => stuck.map((number) => boxAlong(axis, number));
+  const stretches = withoutBorrowedTicks(
+    AXES.flatMap((axis) => findStretches(axis, views[axis], lines[axis], textPx, stuckAlong(axis))),
   );
   const sizes = numbers.filter(({ kind }) => kind !== 'radius');
 

@@ -86,13 +86,18 @@ export function findStops(ink: Mask, line: Line, textPx: number): Stop[] {
       const length = stop.position < position ? arrowBefore : arrowAfter;
       return length > 0 && Math.abs(stop.position - position) <= slackPx + length + 2;
     });
-  // A blurred arrowhead is a diamond, and seems to point at its line's loose end as well.
+  // An arrowhead that is blurred, or close to its line's loose end, seems to point at that end as well.
   const isBackOfArrow = (end: Stop): boolean =>
     !end.isCrossed &&
     stops.some((tip) => {
       const [own, other] =
         end.position < tip.position ? [end.arrowAfter, tip.arrowBefore] : [end.arrowBefore, tip.arrowAfter];
-      return tip.isCrossed && own > 0 && other > 0 && own + other > Math.abs(tip.position - end.position);
+      return (
+        tip.isCrossed &&
+        own > 0 &&
+        tip.arrowBefore + tip.arrowAfter > 0 &&
+        own + other > Math.abs(tip.position - end.position)
+      );
     });
   return stops.filter((stop) => !isInArrow(stop) && !isBackOfArrow(stop)).sort((a, b) => a.position - b.position);
 }

@@ -1,8 +1,9 @@
+import { distanceBetween } from '@billetwise/core';
 import type { Box } from '../raster/box';
 import { cluster } from '../raster/groups';
 import type { Mask } from '../raster/raster';
 import { levelAt, type Line } from './lines';
-import type { Axis, Stretch } from './span';
+import { type Axis, endPoints, type Stretch } from './span';
 import { findStops, type Stop } from './stops';
 
 /** A stretch, with what decides whether a number belongs to it. */
@@ -102,4 +103,16 @@ export function findStretches(axis: Axis, ink: Mask, lines: Line[], textPx: numb
       stops.filter((stop) => !isLettering(stop)).sort((a, b) => a.position - b.position || a.line.from - b.line.from),
     );
   });
+}
+
+/** The extension lines of two ticked dimensions, with an edge of the outline between them, look like a third. */
+export function withoutBorrowedTicks(stretches: LinedStretch[]): LinedStretch[] {
+  const ticked = stretches.filter(({ ends }) => ends === 'ticks');
+  const isBorrowed = (stretch: LinedStretch): boolean => {
+    const owners = ticked
+      .filter(({ axis, passes }) => axis !== stretch.axis && passes < stretch.passes)
+      .flatMap(endPoints);
+    return endPoints(stretch).every((end) => owners.some((other) => distanceBetween(end, other) <= 2 * COLLINEAR_PX));
+  };
+  return stretches.filter((stretch) => stretch.ends !== 'ticks' || !isBorrowed(stretch));
 }

@@ -64,7 +64,7 @@ function hasStroke(ink: Mask, line: Line, position: number, angle: number, least
 
 /** An oblique stroke or a dot, which stands in for an arrowhead. */
 export function hasTick(ink: Mask, line: Line, position: number, slackPx: number, textPx: number): boolean {
-  const clearPx = Math.max(Math.min(slackPx, line.thicknessPx), line.thicknessPx / 2) + LEAST_TICK_PX;
+  const clearPx = Math.max(Math.min(slackPx, 1.5 * line.thicknessPx), line.thicknessPx / 2) + LEAST_TICK_PX;
   return TICK_ANGLES.some((angle) =>
     hasStroke(ink, line, position, angle, clearPx / Math.abs(Math.cos(angle)), textPx),
   );

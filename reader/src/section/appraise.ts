@@ -1,6 +1,6 @@
 import type { Candidate } from '../outline/candidate';
 import { longSide } from '../raster/box';
-import { AXES, isMarked, perAxis } from '../scale/span';
+import { AXES, hasArrows, perAxis } from '../scale/span';
 import type { Dimensioning } from '../scale/spans';
 import { type Vote, voteScale } from '../scale/vote';
 import type { PrintedNumber } from '../text/numbers';
@@ -45,7 +45,7 @@ export function appraise(
     return sides[axis].filter((side) => ends.includes(side)).length;
   });
   const overruns = spans
-    .filter((span) => span.isStrong && (own.includes(span) || (span.anchors === 1 && isMarked(span))))
+    .filter((span) => span.isStrong && (own.includes(span) || (span.anchors === 1 && hasArrows(span))))
     .filter(
       ({ onOutline: { axis, from, to } }) => from < sides[axis][0] - withinPx || to > sides[axis][1] + withinPx,
     ).length;

@@ -1,7 +1,7 @@
 import { boundsOf, contoursArea } from '@billetwise/core';
 import { nearestLevel } from '../fit/levels';
 import { ratio } from '../raster/statistics';
-import { AXES, extentOf, isMarked, lengthOf } from '../scale/span';
+import { AXES, extentOf, hasArrows, isMarked, lengthOf } from '../scale/span';
 import type { Scale } from '../scale/vote';
 import type { PrintedNumber } from '../text/numbers';
 import type { Anchored } from './anchor';
@@ -25,6 +25,8 @@ const MET_SHARE = 0.01;
 const MET_PX = 1.5;
 /** Arrowheads and the knees of leaders leave less stray line than this. */
 export const MOST_STRAY = 0.2;
+/** A few dimensions may run to the centre of an arc, or to a corner that is rounded off. */
+const MOST_ADRIFT_SHARE = 0.4;
 
 export function meetsSizes({ ruler }: Sized, sizes: SettledSize[], scale: Scale): boolean {
   return sizes.every(
@@ -95,11 +97,23 @@ export function whyWithheld(
   if (best.strayShare > MOST_STRAY) return 'Other lines could not be told from the outline, so check its shape.';
   const sizes = [...settled.agreed, ...settled.offScale];
 
+  const adrift = sizes.filter(({ span }) => span.isStrong && span.anchors < 2).length;
+  if (best.style !== 'solid' && adrift >= Math.max(2, MOST_ADRIFT_SHARE * sizes.length))
+    return 'Some dimensions run to edges that this outline lacks, so check its shape.';
+
+  const isLeftOut = (other: Anchored): boolean =>
+    hasArrows(other) &&
+    other.anchors === 2 &&
+    sizes.every(
+      ({ span, from, to }) =>
+        span.number !== other.number && (from !== other.onOutline.from || to !== other.onOutline.to),
+    );
+  const mayLackSize = settled.offScale.length > 0 && best.spans.some(isLeftOut);
   const standAlone = sizes.every(
     ({ span, value }) => span.number.isSure && value === span.number.value && (span.isStrong || span.isCallout),
   );
 
-  if (isFixed && standAlone && settled.unexplained.length === 0) return undefined;
+  if (isFixed && standAlone && !mayLackSize && settled.unexplained.length === 0) return undefined;
 
   if (hasUndrawnWall(best, settled, numbers)) return 'The wall is not drawn as thick as its dimension says.';
   const mayBeSlanted = isPhoto && !isFixed && new Set(sizes.map(({ axis }) => axis)).size < 2;

@@ -34,7 +34,9 @@ export function measureSection(
   );
   const [sized, doubted] = [0, DOUBT].map((doubt) => sizeSection(best, sizes, scale, numbers, doubt));
   const isConsistent = meetsSizes(sized, sizes, scale) && !findOutlineFault(sized.contours);
-  const isFixed = isConsistent && isFixedByNumbers(sized, doubted);
+  // Moving edges keeps straight lines straight, but only a standard shape's arcs can be redrawn.
+  const keepsForm = sized.fitted !== undefined || best.circles.length === 0;
+  const isFixed = isConsistent && keepsForm && isFixedByNumbers(sized, doubted);
   const scaleWithheld =
     (isConsistent
       ? whyWithheld(best, settled, numbers, isFixed, page.isPhoto)

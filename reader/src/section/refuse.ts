@@ -44,7 +44,7 @@ function hasChartAxis(numbers: PrintedNumber[]): boolean {
 
 function isPlainlyADimension(span: Anchored): boolean {
   const { isSure, unit } = span.number;
-  return span.isCallout || (span.isStrong && isMarked(span)) || (isSure && unit !== undefined);
+  return span.isCallout || (span.isStrong && (isMarked(span) || (isSure && unit !== undefined)));
 }
 
 /** What lies beyond the last side reached may be a pictorial view's depth, or the space inside a dimension. */

@@ -1,7 +1,7 @@
 import type { Size } from '../fit/grid';
 import { nearestLevel, SAME_LEVEL_PX } from '../fit/levels';
 import { bestOf, ratio } from '../raster/statistics';
-import { isMarked, lengthOf } from '../scale/span';
+import { hasArrows, isMarked, lengthOf } from '../scale/span';
 import type { Scale } from '../scale/vote';
 import type { Anchored } from './anchor';
 import type { Appraisal } from './appraise';
@@ -85,7 +85,7 @@ export function settleSizes({ votes: [vote], spans, levels }: Appraisal): Settle
       const places = spans.filter(
         (span) =>
           span.number === number &&
-          (isOpenCallout(span) || isOwn(span) || (span.isStrong && span.anchors === 1 && isMarked(span))),
+          (isOpenCallout(span) || isOwn(span) || (span.isStrong && span.anchors === 1 && hasArrows(span))),
       );
       return bestOf(places, (span) => Number(isOwn(span)) - misfit(span, scale)) ?? [];
     })

@@ -62,6 +62,8 @@ function parse(reading: string): Pick<PrintedNumber, 'value' | 'kind' | 'unit' |
     .replace(/^\((.*)\)$/, '$1')
     .replace(/(?<=[\d.,])[Oo](?![dD.])|[Oo](?=[.,]\d)/g, '0')
     .replace(/(?<=\d[.,]?)S(?![a-z])/gi, '5')
+    // A crossed seven.
+    .replace(/(?<=\d)t(?=[\d.,]|$)|^t(?=\d)/g, '7')
     // No size starts with a zero and another digit: that zero is a Ø.
     .replace(/^[0OoQ@]\s?(?=\d)/, 'Ø');
   const [, digits, mark] = SIZE.exec(text) ?? [];

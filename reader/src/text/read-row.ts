@@ -17,7 +17,9 @@ const SECOND_STRETCH = 1.2;
 const FRINGE_PX = 2;
 /** The two openings of an 8 are one above the other, within the lean of italics. Those of a Ø lean further. */
 const DIAMETER_LEAN = 0.55;
+/** A zero is narrow, and no taller than the next digit. The slash of a Ø stands out. */
 const WIDEST_ZERO = 0.7;
+const TALLEST_ZERO = 1.06;
 /** The gap between two digits that means a space, in their height. */
 const SPACE = { possible: 0.33, certain: 0.42 };
 
@@ -104,6 +106,7 @@ export async function readRow(grey: Grey, ink: Labelled, row: GlyphRow): Promise
   // A slashed zero looks the same, but is narrow, and can only lead a number when a point follows it.
   const mayBeZero = ([{ box }, next]: typeof glyphs): boolean =>
     boxWidth(box) < WIDEST_ZERO * boxHeight(box) &&
+    boxHeight(box) < TALLEST_ZERO * boxHeight(next.box) &&
     marks.some((mark) => mark.left > boxCentre(box).x && mark.right < boxCentre(next.box).x);
   const isDiameter = glyphs.length > 1 && !mayBeZero(glyphs) && isDiameterSign(grey, ink, glyphs[0].piece, angleDeg);
   if (isDiameter) glyphs.shift();
