@@ -1,12 +1,13 @@
 import { boundsOf, contoursArea } from '@billetwise/core';
 import { nearestLevel } from '../fit/levels';
+import { boxGap } from '../raster/box';
 import { ratio } from '../raster/statistics';
-import { AXES, extentOf, hasArrows, isMarked, lengthOf } from '../scale/span';
+import { AXES, type Axis, extentOf, hasArrows, isMarked, lengthOf } from '../scale/span';
 import type { Scale } from '../scale/vote';
 import type { PrintedNumber } from '../text/numbers';
 import type { Anchored } from './anchor';
 import type { Appraisal } from './appraise';
-import { misfit, type Settled, type SettledSize } from './settle';
+import { misfit, PROVES_SCALE, type Settled, type SettledSize } from './settle';
 import type { Sized } from './size';
 
 /** Two good dimensions score about 2, and a few chance agreements under 1. */
@@ -18,11 +19,15 @@ const NEARLY_TO_SCALE = 1.035;
 const NEARLY_TO_SCALE_PX = 4.5;
 /** A doubtful number this near to its drawn size was probably read right, so the drawing is probably not to scale. */
 const PLAUSIBLE = 1.7;
+/** A photo is expected to be stretched, so there a number that touches a line will do, if read this clearly. */
+const LEAST_LONE_CONFIDENCE = 0.9;
 /** The numbers fix a section when doubting its drawn proportions moves its sizes and area by less than this. */
 const FIXED = 1.008;
 /** Chained sizes add up to their total within this, for their rounding. */
 const MET_SHARE = 0.01;
 const MET_PX = 1.5;
+/** In text heights: two rows of dimensions. */
+const BESIDE = 6;
 /** Arrowheads and the knees of leaders leave less stray line than this. */
 export const MOST_STRAY = 0.2;
 /** A few dimensions may run to the centre of an arc, or to a corner that is rounded off. */
@@ -49,6 +54,7 @@ export function isFixedByNumbers(sized: Sized, doubted: Sized): boolean {
 function whyNotToScale(
   { votes: [vote, rival], box }: Appraisal,
   { scale, agreed, offScale, unexplained }: Settled,
+  isPhoto: boolean,
 ): string | undefined {
   const isFarOff = (span: Anchored): boolean =>
     misfit(span, scale) > NEARLY_TO_SCALE &&
@@ -64,17 +70,34 @@ function whyNotToScale(
     return 'The drawing is not to scale, and its dimensions do not give every size.';
   }
   if (agreed.length < 2) return 'Only one dimension could be matched, so nothing confirms it.';
+  // A stretched axis agrees with whatever its one number says.
+  const restsOnDoubt = (axis: Axis): boolean => {
+    const long = agreed.filter((size) => size.axis === axis && lengthOf(size) > lengthOf(extentOf(box, axis)) / 3);
+    return (
+      long.length === 1 &&
+      !long[0].span.number.isSure &&
+      !(isPhoto && long[0].span.number.word.confidence >= LEAST_LONE_CONFIDENCE)
+    );
+  };
+  if (ratio(scale.x, scale.y) > FIXED && AXES.some(restsOnDoubt))
+    return 'One of the main dimensions could not be read clearly.';
   if (vote.score < LEAST_VOTE) return 'Too few of the numbers could be matched to their dimension lines.';
   const isDisputed = (rival?.score ?? 0) >= RIVAL_SHARE * vote.score || unexplained.length >= agreed.length;
   return isDisputed ? 'The dimensions do not agree on one scale.' : undefined;
 }
 
-/** A wall given on a leader, as "t = 2", has no line to measure. Some wall must be drawn that thick. */
-function hasUndrawnWall(
-  { levels }: Appraisal,
+/**
+ * A wall given on a leader, as "t = 2", has no line to measure, so some wall must be drawn that thick.
+ * Where few numbers prove the scale, the same goes for any unused number beside the section.
+ */
+function hasUndrawnSize(
+  { levels, box }: Appraisal,
   { scale, agreed, offScale }: Settled,
   numbers: PrintedNumber[],
 ): boolean {
+  const mustBeDrawn = ({ kind, isSure, word }: PrintedNumber): boolean =>
+    kind === 'thickness' ||
+    (agreed.length < PROVES_SCALE && kind === 'length' && isSure && boxGap(word.box, box) <= BESIDE * word.heightPx);
   const isDrawn = ({ value }: PrintedNumber): boolean =>
     AXES.some((axis) =>
       levels.edges[axis].some(
@@ -82,7 +105,7 @@ function hasUndrawnWall(
       ),
     );
   const used = [...agreed, ...offScale].map(({ span }) => span.number);
-  return numbers.some((number) => number.kind === 'thickness' && !used.includes(number) && !isDrawn(number));
+  return numbers.some((number) => mustBeDrawn(number) && !used.includes(number) && !isDrawn(number));
 }
 
 /** Why millimetres would not be safe to give, as a sentence for the user. */
@@ -115,10 +138,10 @@ export function whyWithheld(
 
   if (isFixed && standAlone && !mayLackSize && settled.unexplained.length === 0) return undefined;
 
-  if (hasUndrawnWall(best, settled, numbers)) return 'The wall is not drawn as thick as its dimension says.';
+  if (hasUndrawnSize(best, settled, numbers)) return 'One of the dimensions matches nothing as it is drawn.';
   const mayBeSlanted = isPhoto && !isFixed && new Set(sizes.map(({ axis }) => axis)).size < 2;
   return (
-    whyNotToScale(best, settled) ??
+    whyNotToScale(best, settled, isPhoto) ??
     (mayBeSlanted ? 'The photo may be taken at a slant, and sizes were read in one direction only.' : undefined)
   );
 }

@@ -24,7 +24,7 @@ const MOST_OFF_SCALE = 1.7;
 const MOST_OFF_SCALE_WALL = 2.6;
 const SAME_CIRCLE = 1.08;
 /** Two numbers of a sketch may agree by chance. */
-const PROVES_SCALE = 3;
+export const PROVES_SCALE = 3;
 
 /** How many times too long or too short a span is drawn. */
 export function misfit({ number, onOutline }: Anchored, scale: Scale): number {

@@ -3,7 +3,7 @@ import { generateSection } from './generate';
 import { judge, readDrawing, type Verdict } from './judge';
 
 const DRAWINGS = 200;
-const FIRST_SEED = Number(process.env.FIRST_SEED ?? 10_000);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 30_000);
 
 test(`of ${DRAWINGS} generated sections, 90 % are read right and none wrong`, async () => {
   const seen: Record<Verdict, string[]> = { right: [], wrong: [], unscaled: [], unread: [] };
