@@ -73,7 +73,7 @@ test('the summary names the section and its material, once there is a weight', (
 });
 
 test('a calculation starts from contours', () => {
-  const inputs = setContours(calculatorModel.blank('inch'), {
+  const inputs = setContours(model.blank('inch'), {
     outline: rectangleRing(20, 10),
     holes: [rectangleRing(4, 5)],
   });

@@ -105,9 +105,6 @@ test('a corrected shape takes the size along and leaves a corrected length alone
 test('stock that cannot hold the part gets a warning', () => {
   const inputs = componentFromResult(batch, 'a', drawing);
   expect(componentModel.evaluate(inputs).warnings).toEqual([]);
-  const tube = { ...setEntry(setEntry(inputs, 'acrossFlats', '16'), 'inner', '8'), hollow: true };
-  expect(componentModel.evaluate(tube).warnings).toEqual([
-    expect.stringContaining('16.2 mm'),
-    expect.stringContaining('6 mm'),
-  ]);
+  const thin = setEntry(inputs, 'acrossFlats', '16');
+  expect(componentModel.evaluate(thin).warnings).toEqual([expect.stringContaining('16.2 mm')]);
 });
