@@ -2,7 +2,8 @@ import { type DrawingResult, KG_PER_LB, M_PER_FT, MM_PER_INCH } from '@billetwis
 import { findPhrases, joinWords } from './phrases';
 import type { Word } from './word';
 
-const NUMBER = String.raw`(\d*[.,]?\d+)`;
+/** A whole word, so that the misreading "1J08" does not give 8. */
+const NUMBER = String.raw`(?<![\w.,])(\d*[.,]?\d+)`;
 
 /** Each way of printing the figure, with what brings it to our unit. */
 const KG_PER_M: [string, number][] = [
@@ -18,7 +19,9 @@ const AREA_MM2: [string, number][] = [
 
 /** The weight and area that a catalogue prints beside a section. They are a cross-check, and never set a size. */
 export function findPrintedFigures(words: Word[]): Pick<DrawingResult, 'printedKgPerM' | 'printedAreaMm2'> {
-  const lines = findPhrases(words).map((phrase) => joinWords(phrase).text);
+  // The lone "m" of an italic "kg/m" is wider than it is tall, and so is taken for turned text.
+  const level = words.map((word) => (word.text === 'm' ? { ...word, angleDeg: 0 } : word));
+  const lines = findPhrases(level).map((phrase) => joinWords(phrase).text);
   const find = (spellings: [string, number][]): number | undefined =>
     spellings
       .flatMap(([pattern, factor]) =>

@@ -58,5 +58,5 @@ test.each([
 test('finds a printed weight and area', () => {
   expect(findPrintedFigures(page('0,677|kg|m', 'Area 2.5 cm²'))).toEqual({ printedKgPerM: 0.677, printedAreaMm2: 250 });
   expect(findPrintedFigures(page('Wt/Mtr :|0.294 Kg')).printedKgPerM).toBe(0.294);
-  expect(findPrintedFigures(page('8500 kg/m3')).printedKgPerM).toBeUndefined();
+  expect(findPrintedFigures(page('8500 kg/m3', '1J08 kg/m')).printedKgPerM).toBeUndefined();
 });
