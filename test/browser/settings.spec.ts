@@ -43,6 +43,7 @@ test('behind a Wi-Fi login page, two tabs keep their saves and a new unit; sign-
   const other = await context.newPage();
   await other.goto(appUrl());
   await saveHeat(other, 'Second tab');
+  await page.bringToFront();
   await saveHeat(page, 'First tab');
   await openTool(page, 'Settings');
   await choice(page, 'inch').click();
@@ -66,6 +67,7 @@ test('behind a Wi-Fi login page, two tabs keep their saves and a new unit; sign-
   await expect.poll(async () => (await apiClient(apiUrl(), token).get('/me')).body.defaultUnit).toBe('inch');
   expect(await savedNames(userId)).toEqual(['First tab', 'Second tab']);
 
+  await other.bringToFront();
   await openTool(other, 'Settings');
   await button(other, 'Sign out').click();
   await button(sheet(other), 'Sign out').click();
