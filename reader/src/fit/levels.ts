@@ -22,6 +22,8 @@ const SHORTEST_EDGE_PX = 7;
 export const SAME_LEVEL_PX = 2.5;
 /** A stub of an extension line stands this far proud of an edge. */
 const STUB_PX = 5;
+/** A flat this short, almost in line with a longer one, is a nick in it, and must not take that edge's dimension. */
+const NICK_SHARE = 0.1;
 const LEAST_TURN = Math.PI / 7;
 
 /** Douglas-Peucker from the ring's outermost point, since the starting point is always kept. */
@@ -85,8 +87,13 @@ export function findLevels(contours: Contours, known: Extent[]): Levels {
     };
     for (const { from, to } of known.filter((extent) => extent.axis === axis))
       for (const end of [from, to]) add(end, SAME_LEVEL_PX);
-    const flats = rings.flatMap((ring) => ring.flats[axis]);
-    for (const { level } of flats.sort((a, b) => lengthOf(b) - lengthOf(a))) add(level, SAME_LEVEL_PX);
+    const flats = rings.flatMap((ring) => ring.flats[axis]).sort((a, b) => lengthOf(b) - lengthOf(a));
+    for (const flat of flats) {
+      const isNick = flats.some(
+        (edge) => Math.abs(edge.level - flat.level) <= STUB_PX && lengthOf(flat) < NICK_SHARE * lengthOf(edge),
+      );
+      if (!isNick) add(flat.level, SAME_LEVEL_PX);
+    }
     for (const { from, to } of rings.map(({ box }) => extentOf(box, axis)))
       for (const end of [from, to]) add(end, STUB_PX);
     return levels.sort((a, b) => a - b);
